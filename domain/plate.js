@@ -1,0 +1,75 @@
+import { allergenWarning } from "./allergens.js";
+import { suitsDiets } from "./diets.js";
+import { PLATE_PARTS, dishKey, partOf, readDishName } from "./dishParts.js";
+import { HEADLINE_KEYS, hasKnownNumbers, toOneDecimal } from "./nutrients.js";
+import { PLATE_GOALS } from "./plateGoals.js";
+import { findAnyPlate } from "./plateSearch.js";
+import { tastiestPlate } from "./plateTaste.js";
+
+/**
+ * Three or four of one meal's `menuItems` that make a meal and meet the goal, main first.
+ * Null only when there is no such plate.
+ *
+ * @param {object[]} menuItems
+ * @param {"balanced" | "high_protein" | "lighter" | "plant_based"} goal
+ * @param {object} [options]
+ * @param {number} [options.seed] The same seed gives the same plate.
+ * @param {string[]} [options.diets] Ids from `DIETS` that every dish must suit.
+ * @param {string[]} [options.avoid] Ids from `ALLERGENS`. With any, dishes of unknown allergens stay off too.
+ * @param {object[]} [options.keep] Dishes of the menu that the plate must have.
+ * @param {object[][]} [options.except] Plates not to give again.
+ */
+export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = [], keep = [], except = [] } = {}) {
+  const target = PLATE_GOALS.find(({ id }) => id === goal);
+  if (!target) throw new RangeError(`The goal must be one of: ${PLATE_GOALS.map(({ id }) => id).join(", ")}.`);
+
+  const allDiets = [...diets, ...target.diets];
+  const allowed = (dish) => hasKnownNumbers(dish) && suitsDiets(dish, allDiets) && !allergenWarning(dish, avoid);
+  const kept = candidatesFrom(keep.filter(allowed));
+  const keptKeys = new Set(kept.map(({ key }) => key));
+  if (keptKeys.size < keep.length) return null;
+
+  const shown = new Set(except.map((plate) => signature(plate.map(({ name }) => dishKey(name)))));
+  const problem = {
+    kept,
+    candidates: candidatesFrom(menuItems.filter(allowed)).filter(({ key }) => !keptKeys.has(key)),
+    rules: target.rules,
+    isNew: (plate) => !shown.has(signature(plate.map(({ key }) => key))),
+  };
+
+  const anyPlate = findAnyPlate(problem);
+  if (!anyPlate) return null;
+  return tastiestPlate(problem, anyPlate, seed)
+    .sort((a, b) => PLATE_PARTS.indexOf(a.part) - PLATE_PARTS.indexOf(b.part) || b.kcal - a.kcal)
+    .map(({ dish }) => dish);
+}
+
+/** `{kcal, proteinG, carbsG, fatG}` for a whole plate. */
+export const plateTotals = (plate) =>
+  Object.fromEntries(HEADLINE_KEYS.map((key) => [key, toOneDecimal(plate.reduce((sum, dish) => sum + dish[key], 0))]));
+
+const signature = (keys) => keys.sort().join("\n");
+
+/** The dishes that can go on a plate, each once however many stations serve it. */
+function candidatesFrom(dishes) {
+  const candidates = new Map();
+  for (const dish of dishes) {
+    const { kcal, proteinG } = dish;
+    const key = dishKey(dish.name);
+    const identity = `${kcal} ${proteinG} ${dish.part} ${key}`;
+    if (candidates.has(identity)) continue;
+    const part = dish.part ?? partOf(dish);
+    // Kitchens put zeros on rows that head a build-your-own bar.
+    if (!PLATE_PARTS.includes(part) || kcal <= 0) continue;
+    candidates.set(identity, {
+      dish,
+      key,
+      part,
+      isMain: part === "main",
+      kcal,
+      proteinG,
+      name: readDishName(dish.name),
+    });
+  }
+  return [...candidates.values()];
+}
