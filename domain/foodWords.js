@@ -17,8 +17,9 @@ const WORDS_BY_KIND = {
     kebab, kabob, shawarma, souvlaki, bulgogi, falafel, stuffed pepper, eggplant parmesan, crab cake, fish cake,
     moussaka, stroganoff, schnitzel, katsu`),
   pot: words(`curry, stew, chili, con carne, tagine, masala, korma, vindaloo, dal, daal, dhal, gumbo, goulash, pozole,
-    bolognese, green chile, chile verde),
-  protein: words(`chicken, turkey, duck, beef, steak, brisket, sirloin, london broil, pot roast, pork, carnita, barbacoa,
+    bolognese, green chile, chile verde`),
+  protein:
+    words(`chicken, turkey, duck, beef, steak, brisket, sirloin, london broil, pot roast, pork, carnita, barbacoa,
     carne, lamb, veal, rib, loin, tenderloin, chop, cutlet, breast, thigh, wing, drumstick, tender, nugget, patty,
     meatball, fish, fillet, salmon, tuna, cod, tilapia, pollock, haddock, catfish, trout, mahi, swai, flounder, shrimp,
     scallop, mussel, crab`),
@@ -49,7 +50,8 @@ const WORDS_BY_KIND = {
   drink: words(`milk, soymilk, juice, coffee, tea, latte, cappuccino, espresso, cold brew, chai, cocoa, hot chocolate,
     lemonade, soda, cola, coke, pepsi, sprite, gatorade, ginger ale, root beer, water, smoothie, shake, milkshake, cider,
     punch, kombucha, horchata, lassi, agua fresca, drink, beverage`),
-  sauce: words(`sauce, dressing, vinaigrette, gravy, jus, salsa, pico de gallo, guacamole, hummus, ghanoush, ganoush, dip,
+  sauce:
+    words(`sauce, dressing, vinaigrette, gravy, jus, salsa, pico de gallo, guacamole, hummus, ghanoush, ganoush, dip,
     spread, mayo, mayonnaise, aioli, ketchup, mustard, relish, chutney, tzatziki, tahini, sriracha, syrup, honey, agave,
     jam, jelly, preserve, marmalade, compote, butter, sunbutter, nutella, margarine, oil, vinegar, cream, crema, creamer,
     cream cheese, icing, frosting, glaze, seasoning, topping, garnish, chili crisp, bacon bit, bacon piece, bacon crumble,
@@ -70,7 +72,9 @@ const PHRASE_STARTS = new Set([...KIND_OF.keys()].flatMap((word) => (word.includ
 function singular(phrase) {
   if (KIND_OF.has(phrase)) return phrase;
   if (!phrase.endsWith("s")) return undefined;
-  return [phrase.slice(0, -1), phrase.replace(/es$/, ""), phrase.replace(/ies$/, "y")].find((form) => KIND_OF.has(form));
+  return [phrase.slice(0, -1), phrase.replace(/es$/, ""), phrase.replace(/ies$/, "y")].find((form) =>
+    KIND_OF.has(form),
+  );
 }
 
 /** The foods that these lower-case words name, in order, as `{word, kind}`. A phrase beats the words in it. */
