@@ -16,7 +16,10 @@ export function campusRoutes({ db, settings }) {
       summary: "The campus's name, time zone, emergency contacts and quick links",
       access: "anyone",
       handle: () =>
-        cached("campus", async () => new PackedJson({ ...facts, publicUrl: settings.publicUrl, links: await listLinks(db) })),
+        cached(
+          "campus",
+          async () => new PackedJson({ ...facts, publicUrl: settings.publicUrl, links: await listLinks(db) }),
+        ),
     },
     {
       method: "GET",

@@ -38,7 +38,10 @@ async function giveTurn(socket, holdBackend) {
 /** Resolves to a function that gives the folder up, or to null where a live process owns it. */
 export async function claimFolder(socketDir, holdBackend) {
   // Without this guard, two processes could both find the owner dead and both replace its socket.
-  const endGuard = await lockfile.lock(socketDir, { stale: 5000, retries: { retries: 80, factor: 1, minTimeout: 100 } });
+  const endGuard = await lockfile.lock(socketDir, {
+    stale: 5000,
+    retries: { retries: 80, factor: 1, minTimeout: 100 },
+  });
   try {
     if (await hasOwner(socketDir)) return null;
     await rm(lockSocket(socketDir), { force: true });

@@ -40,7 +40,10 @@ export function pageQuery(keys, { defaultLimit = 50, maxLimit = 200 } = {}) {
 export function toPage(rows, limit, positionOf) {
   const items = rows.slice(0, limit);
   const more = rows.length > limit;
-  return { items, nextCursor: more ? Buffer.from(JSON.stringify(positionOf(items.at(-1)))).toString("base64url") : null };
+  return {
+    items,
+    nextCursor: more ? Buffer.from(JSON.stringify(positionOf(items.at(-1)))).toString("base64url") : null,
+  };
 }
 
 /** A list that is always sent whole. */

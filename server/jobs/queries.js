@@ -34,9 +34,11 @@ export const recordSuccess = (db, lease, result) =>
       result = ${JSON.stringify(result ?? null)}, error = NULL, failures = 0, retry_at = NULL
     WHERE lease = ${lease}`);
 
-/** The wait before the next try doubles from 30 seconds up to an hour. */
-export const recordFailure = (db, lease, message) =>
+/** The wait before the next try doubles from 30 seconds up to an hour, or is what the error asks for. */
+export const recordFailure = (db, lease, { message, retryAfterMs }) =>
   db.run(sql`
     UPDATE jobs SET lease = NULL, leased_until = NULL, error = ${message.replaceAll("\0", "")}, failures = failures + 1,
-      retry_at = now() + least(interval '30 seconds' * 2 ^ least(failures, 7), interval '1 hour')
+      retry_at = now() + greatest(
+        least(interval '30 seconds' * 2 ^ least(failures, 7), interval '1 hour'),
+        least(make_interval(secs => ${(retryAfterMs || 0) / 1000}), interval '1 day'))
     WHERE lease = ${lease}`);

@@ -23,7 +23,7 @@ export async function runJob(db, job, { onlyIfDue = false, signal: stopping } = 
     await recordSuccess(db, lease, result);
     return { result };
   } catch (error) {
-    await (interruption.signal.aborted ? dropLease(db, lease) : recordFailure(db, lease, error.message));
+    await (interruption.signal.aborted ? dropLease(db, lease) : recordFailure(db, lease, error));
     return { error };
   } finally {
     clearInterval(renewal);

@@ -1,0 +1,1 @@
+export const attachChat = async () => ({ close() {} });
