@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { dirname, resolve } from "node:path";
-import parseJson from "parse-json";
+import JSON5 from "json5";
 import { parseOrExplain } from "./explain.js";
 import { settingsSchema } from "./schema.js";
 
@@ -12,10 +12,11 @@ export const parseSettings = (input, file = "settings") => ({
 
 function readJson(file) {
   try {
-    return parseJson(new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(file)));
+    // JSON5 forgives the comments and trailing commas that hand editing leaves, and places a mistake by line.
+    return JSON5.parse(new TextDecoder("utf-8", { fatal: true }).decode(readFileSync(file)));
   } catch (error) {
     if (error.code === "ENOENT") throw new Error(`There is no settings file at ${file}. Make one with: belltower init`);
-    throw new Error(`${file} is not readable as UTF-8 JSON: ${error.message.split("\n")[0]}`);
+    throw new Error(`${file} is not readable as UTF-8 JSON: ${error.message.replace("JSON5: ", "")}`);
   }
 }
 

@@ -1,0 +1,61 @@
+import assert from "node:assert/strict";
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { assertFitForPublic, readHost } from "../../server/settings/host.js";
+import { parseSettings, readSettings } from "../../server/settings/index.js";
+import { testSettings } from "../support/campus.js";
+import { runCommand, scratchFolder } from "../support/command.js";
+
+const parse = (settings) => parseSettings(testSettings(settings));
+
+function read(text) {
+  const file = join(scratchFolder(), "campus.json");
+  writeFileSync(file, text);
+  return readSettings(file);
+}
+
+test("a mistake names its key", () => {
+  const mistakes = [
+    [{ campus: { timeZone: "EST" } }, /campus\.timeZone: "EST" is not a time zone/],
+    [{ campus: { name: undefined } }, /campus\.name is missing/],
+    [{ campus: { emailDomain: [] } }, /campus\.emailDomain is not a setting/],
+    [{ publicUrl: "https://example.edu/belltower" }, /publicUrl: Use an address without a path/],
+    [{ links: [{ label: "Evil", kind: "link", value: "javascript:alert(1)" }] }, /links\[0\]\.value/],
+  ];
+  for (const [settings, message] of mistakes) assert.throws(() => parse(settings), message);
+});
+
+test("domains, zones and addresses are tidied", () => {
+  const { campus, publicUrl } = parse({
+    campus: { emailDomains: [" @Example.EDU"], timeZone: "america/chicago" },
+    publicUrl: "https://Belltower.example.edu/",
+  });
+  assert.deepEqual([campus.emailDomains, campus.timeZone], [["example.edu"], "America/Chicago"]);
+  assert.equal(publicUrl, "https://belltower.example.edu");
+});
+
+test("a byte order mark, a comment and a trailing comma are forgiven, and broken JSON is placed by line", () => {
+  assert.equal(read(`\ufeff// Ours\n${JSON.stringify(testSettings()).slice(0, -1)},}`).campus.name, "Test University");
+  assert.throws(() => read('{\n  "campus": {}\n  "links": []\n}'), /at 3:3/);
+});
+
+test("a public address needs PostgreSQL and a mail server", () => {
+  const settings = parse({ publicUrl: "https://belltower.example.edu" });
+  assert.throws(() => assertFitForPublic(settings, readHost({})), /set DATABASE_URL and SMTP_URL/);
+  assert.throws(() => assertFitForPublic(settings, readHost({ DATABASE_URL: "postgres://db" })), /set SMTP_URL\./);
+  assert.doesNotThrow(() => assertFitForPublic(parse(), readHost({})));
+});
+
+test("a bad variable is named without its secret", () => {
+  assert.throws(
+    () => readHost({ SMTP_URL: "http://user:hunter2@mail" }),
+    ({ message }) => message.includes("SMTP_URL") && !message.includes("hunter2"),
+  );
+});
+
+test("a command that fails says so in one line", async () => {
+  const { code, stderr } = await runCommand(["serve"]);
+  assert.equal(code, 1);
+  assert.equal(stderr, "error: There is no settings file at belltower.json. Make one with: belltower init\n");
+});
