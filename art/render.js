@@ -37,6 +37,8 @@ async function drawIcon({ size, mark, transparent }) {
 for (const icon of ICONS) await save(await drawIcon(icon), icon.file);
 
 for (const scene of await readdir(source("events"))) {
-  const picture = sharp(source("events", scene)).resize(1200, 675).webp({ quality: 80, smartSubsample: true });
+  const picture = sharp(source("events", scene))
+    .resize(1200, 675)
+    .webp({ quality: 76, effort: 6, smartSubsample: true });
   await save(picture, `server/events/pictures/${path.parse(scene).name}.webp`);
 }
