@@ -23,8 +23,8 @@ function game(team, teamNumber, week) {
     title: `Larkmoor ${team.sport} ${home ? "vs" : "at"} ${opponent.name}`,
     location: home ? team.venue : opponent.town,
     description: home
-      ? `The Herons host ${opponent.name}. Students get in with their ID, and gates open an hour early. Wear blue.`
-      : `The Herons travel to ${opponent.name}. Follow along on Larkmoor Student Radio.`,
+      ? `The Bears host ${opponent.name}. Students get in with their ID, and gates open an hour early. Wear blue.`
+      : `The Bears travel to ${opponent.name}. Follow along on Larkmoor Student Radio.`,
   };
 }
 
