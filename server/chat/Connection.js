@@ -1,0 +1,132 @@
+import { WebSocket } from "ws";
+import { CLOSE_CODES } from "../../domain/chat.js";
+import { sendFrameSchema } from "../../domain/schemas/chat.js";
+import { clientId } from "../../domain/schemas/fields.js";
+import { SECOND } from "../../domain/time.js";
+import { toRefusal } from "../http/failures.js";
+import { parseInput, signInRequired } from "../http/refusals.js";
+import { sendMessage } from "./conversations.js";
+import { readFrame } from "./frames.js";
+
+export const AUTH_DEADLINE_MS = 10 * SECOND;
+const MAX_UNSENT_BYTES = 1024 * 1024;
+const MAX_REFUSALS_IN_A_ROW = 300;
+
+/** One client's socket. Its frames are answered one at a time, so its messages keep their order. */
+export class Connection {
+  #socket;
+  #context;
+  #token;
+  #userId;
+  #authDeadline;
+  #work = Promise.resolve();
+  #waitingFrames = 0;
+  #refusalsInARow = 0;
+  #answeredPing = true;
+
+  constructor(socket, context) {
+    this.#socket = socket;
+    this.#context = context;
+    this.#authDeadline = setTimeout(() => socket.close(CLOSE_CODES.authTimeout), AUTH_DEADLINE_MS);
+    socket.on("message", (bytes, isBinary) => this.#queue(bytes, isBinary));
+    socket.on("pong", () => (this.#answeredPing = true));
+    socket.on("close", () => clearTimeout(this.#authDeadline));
+    // By now ws has closed the socket with the code for the client's fault.
+    socket.on("error", () => {});
+  }
+
+  /** A client that has stopped reading is dropped. It catches up when it reconnects. */
+  send(frame) {
+    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) this.#socket.terminate();
+    else if (this.#isOpen) this.#socket.send(JSON.stringify(frame));
+  }
+
+  /** Says why, and closes. */
+  turnAway(error, frame) {
+    const { status } = this.#report(error, frame);
+    this.#socket.close(status === 401 ? CLOSE_CODES.signedOut : CLOSE_CODES.tryLater);
+  }
+
+  /** Messages or a sign-out may have gone unheard, so the session is read again and the client told to fetch. */
+  resubscribe() {
+    this.#identify().then(
+      () => this.send({ type: "ready" }),
+      (error) => this.turnAway(error),
+    );
+  }
+
+  checkPulse() {
+    if (this.#answeredPing) this.#socket.ping();
+    else this.#socket.terminate();
+    this.#answeredPing = false;
+  }
+
+  async finish() {
+    await this.#work;
+    this.#socket.close(CLOSE_CODES.goingAway);
+  }
+
+  get #isOpen() {
+    return this.#socket.readyState === WebSocket.OPEN;
+  }
+
+  // Reading stops while frames wait, so that a flood backs up on the client and not in this process.
+  #queue(bytes, isBinary) {
+    if (!this.#isOpen) return;
+    if (++this.#waitingFrames > 1) this.#socket.pause();
+    this.#work = this.#work.then(async () => {
+      if (this.#refusalsInARow < MAX_REFUSALS_IN_A_ROW) await this.#answer(readFrame(bytes, isBinary));
+      if (--this.#waitingFrames === 0) this.#socket.resume();
+    });
+  }
+
+  async #answer({ frame, fault }) {
+    try {
+      await (this.#userId ? this.#takeMessage(frame, fault) : this.#signIn(frame, fault));
+      this.#refusalsInARow = 0;
+    } catch (error) {
+      if (!this.#userId || error.status === 401) this.turnAway(error, frame);
+      else this.#report(error, frame);
+      if (++this.#refusalsInARow === MAX_REFUSALS_IN_A_ROW) this.#socket.close(CLOSE_CODES.abuse);
+    }
+  }
+
+  async #signIn(frame, fault) {
+    if (!this.#isOpen) return;
+    if (fault) throw fault;
+    if (frame.type !== "auth" || typeof frame.token !== "string") throw signInRequired();
+    this.#token = frame.token;
+    const viewer = await this.#identify();
+    if (!this.#isOpen) return;
+
+    const { switchboard } = this.#context;
+    switchboard.join(viewer, this);
+    this.#socket.on("close", () => switchboard.leave(viewer, this));
+    this.#userId = viewer.id;
+    clearTimeout(this.#authDeadline);
+    this.send({ type: "ready" });
+  }
+
+  async #takeMessage(frame, fault) {
+    await this.#context.countFrame(this.#userId);
+    if (fault) throw fault;
+    // Browsers hide the protocol's own pings, so this is how an app finds out that its link is dead.
+    if (frame.type === "ping") return this.send({ type: "pong" });
+
+    const draft = parseInput(sendFrameSchema, frame);
+    const original = await sendMessage(this.#context.db, await this.#identify(), draft);
+    if (original) this.send({ type: "message:new", ...original });
+  }
+
+  async #identify() {
+    const viewer = await this.#context.identify(this.#token);
+    if (!viewer) throw signInRequired();
+    return viewer;
+  }
+
+  #report(error, frame) {
+    const refusal = toRefusal(error, this.#context.log);
+    this.send({ type: "message:error", clientId: clientId.safeParse(frame?.clientId).data ?? null, error: refusal });
+    return refusal;
+  }
+}

@@ -1,0 +1,45 @@
+import { CLOSED_NOTICES } from "../../domain/chat.js";
+import { isUniqueViolation } from "../db/errors.js";
+import { banned, conflict, notFound, Refusal } from "../http/refusals.js";
+import { findSentMessage, insertMessage } from "./queries/messages.js";
+import { findListingToAskAbout, findThreadAsBuyer, insertThread } from "./queries/threads.js";
+
+const refuseAsClosed = (reason) =>
+  reason === "blocked"
+    ? new Refusal(403, "blocked", CLOSED_NOTICES.blocked)
+    : conflict("thread_closed", CLOSED_NOTICES[reason]);
+
+/** Resolves to the buyer's thread about a listing, new or standing. */
+export async function openThread(db, buyer, listingId) {
+  const listing = await findListingToAskAbout(db, buyer, listingId);
+  if (!listing) throw notFound("listing");
+  if (listing.sellerId === buyer.id) throw conflict("own_listing", "This is your own listing.");
+  if (listing.blocked) throw refuseAsClosed("blocked");
+
+  if (listing.status === "active") await insertThread(db, buyer, listing);
+  const thread = await findThreadAsBuyer(db, buyer, listingId);
+  if (!thread) throw conflict("listing_sold", "This item has been sold.");
+  return thread;
+}
+
+async function storeMessage(db, sender, draft) {
+  if (sender.banned) throw banned();
+  const outcome = await insertMessage(db, sender, draft);
+  if (!outcome) throw notFound("conversation");
+  if (outcome.closedReason) throw refuseAsClosed(outcome.closedReason);
+}
+
+/**
+ * Stores a message, whose commit delivers it to both people. A resend resolves to the stored message instead,
+ * even if it would be refused by now: the sender must not be told that it failed.
+ */
+export async function sendMessage(db, sender, draft) {
+  try {
+    return await storeMessage(db, sender, draft);
+  } catch (error) {
+    const mayBeResend = draft.clientId && (error instanceof Refusal || isUniqueViolation(error));
+    const original = mayBeResend && (await findSentMessage(db, sender, draft));
+    if (!original) throw error;
+    return original;
+  }
+}
