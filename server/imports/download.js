@@ -3,7 +3,7 @@ import { STATUS_CODES } from "node:http";
 import { buffer } from "node:stream/consumers";
 import { setTimeout as wait } from "node:timers/promises";
 import axios from "axios";
-import { decodeText } from "./decodeText.js";
+import { isWebAddress, toUrl } from "./addresses.js";
 import { FeedError } from "./FeedError.js";
 
 export const MAX_FEED_BYTES = 25_000_000;
@@ -11,9 +11,13 @@ const TIMEOUT_MS = 60_000;
 const LONGEST_PAUSE_MS = 30_000;
 const ATTEMPTS = 3;
 
-export const isWebAddress = (address) => /^(https?|webcal):\/\//i.test(address);
+// LiveWhale folds long calendar lines in the middle of a character, which must be joined again before decoding.
+const FOLD_INSIDE_CHARACTER = /(?<=[\x80-\xff])\r?\n[ \t](?=[\x80-\xbf])/g;
 
-export const tooLarge = () => new FeedError("The feed is over 25 MB.");
+const decodeText = (bytes) =>
+  new TextDecoder().decode(Buffer.from(bytes.toString("latin1").replace(FOLD_INSIDE_CHARACTER, ""), "latin1"));
+
+const tooLarge = () => new FeedError("The feed is over 25 MB.");
 
 /**
  * Fetches one whole document from an http(s) or webcal address, or from a file.
@@ -23,8 +27,7 @@ export const tooLarge = () => new FeedError("The feed is over 25 MB.");
 export async function download(address, { headers, signal, validators, timeoutMs = TIMEOUT_MS } = {}) {
   if (!isWebAddress(address)) return { text: decodeText(await readLocalFile(address)) };
 
-  const url = URL.parse(String(address).replace(/^webcal:/i, "https:"));
-  if (!url) throw new FeedError("That is not a valid web address.");
+  const url = toUrl(address);
   const conditions = { "If-None-Match": validators?.etag, "If-Modified-Since": validators?.lastModified };
 
   for (let attempt = 1; ; attempt += 1) {

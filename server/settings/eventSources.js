@@ -1,3 +1,26 @@
 import * as z from "zod";
+import { EVENT_CATEGORIES } from "../../domain/categories.js";
+import { line, webAddress } from "../../domain/schemas/fields.js";
 
-export const eventSourceSchema = z.looseObject({ id: z.string() });
+export const EVENT_FORMATS = ["ics", "localist", "engage"];
+export const EVENT_SOURCE_TYPES = ["campus", "athletics"];
+
+const oneOf = (values) => z.enum(values, { error: `Use one of ${values.join(", ")}.` });
+
+function isReadable({ url, format }) {
+  const isFile = !/^[a-z][a-z+.-]+:/i.test(url);
+  return isFile ? format === "ics" : /^(https?|webcal):\/\/\S+$/i.test(url) && URL.canParse(url);
+}
+
+export const eventSourceSchema = z
+  .strictObject({
+    id: z.string().regex(/^[\w-]{1,60}$/, "Use letters, digits and dashes."),
+    name: line("The name", { min: 1, max: 80 }),
+    type: oneOf(EVENT_SOURCE_TYPES).default("campus"),
+    format: oneOf(EVENT_FORMATS),
+    url: z.string().trim().min(1, "Give the feed's address."),
+    pageUrl: webAddress.optional(),
+    categories: z.record(z.string(), oneOf(EVENT_CATEGORIES)).optional(),
+    defaultCategory: oneOf(EVENT_CATEGORIES).optional(),
+  })
+  .refine(isReadable, { path: ["url"], error: "Use a full web address that starts with https://." });

@@ -1,0 +1,15 @@
+import { hash } from "node:crypto";
+
+/** A short, stable fingerprint of any JSON value. */
+export const digest = (value) => hash("sha256", JSON.stringify(value), "base64url").slice(0, 22);
+
+/** Map.groupBy, which Node.js 20 lacks. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

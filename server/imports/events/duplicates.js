@@ -1,0 +1,112 @@
+import { searchWords } from "../../../domain/search.js";
+import { campusDate } from "../../../domain/time.js";
+import { groupBy } from "./collections.js";
+
+const FILLER = new Set([
+  "a",
+  "an",
+  "the",
+  "and",
+  "of",
+  "at",
+  "vs",
+  "versus",
+  "v",
+  "in",
+  "on",
+  "for",
+  "with",
+  "university",
+]);
+const GENERIC = new Set([
+  "general",
+  "body",
+  "weekly",
+  "monthly",
+  "meeting",
+  "session",
+  "hall",
+  "room",
+  "center",
+  "building",
+]);
+
+const wordsOf = (text) => searchWords(text).filter((word) => !FILLER.has(word));
+const distinctive = (words) => words.filter((word) => !GENERIC.has(word));
+const isGame = (event) => event.sourceType === "athletics";
+
+// Which copy is the card. A moderator's hiding and a team's cancellation must win, or the other copy would undo them.
+const PREFERENCES = [
+  (event) => event.hiddenByModerator,
+  (event) => event.cancelled,
+  (event) => !event.allDay,
+  (event) => event.saved,
+  (event) => event.categoryCorrected,
+  isGame,
+  (event) => !event.duplicateOf,
+];
+
+function byPreference(a, b) {
+  const deciding = PREFERENCES.find((prefers) => prefers(a) !== prefers(b));
+  return deciding ? deciding(b) - deciding(a) : a.createdAt - b.createdAt || a.id.localeCompare(b.id);
+}
+
+function sameEvent(a, b) {
+  const [shorter, longer] = a.words.length <= b.words.length ? [a.words, b.words] : [b.words, a.words];
+  if (shorter.length === 0 || !shorter.every((word) => longer.includes(word))) return false;
+  const telling = distinctive(shorter).length;
+  // "Baseball vs. Lakeside" is "State Baseball vs Lakeside - Senior Day", but a watch party for it is not.
+  if (isGame(a) !== isGame(b)) {
+    const listing = isGame(a) ? b : a;
+    if (telling >= 2)
+      return listing.words === shorter || !/\b(party|tailgate|bus|trip|pregame|rally)\b/i.test(listing.title);
+  }
+  const [here, there] = [a, b].map((event) => distinctive(wordsOf(event.location)));
+  const samePlace = here.some((word) => there.includes(word));
+  const mayBeSamePlace = samePlace || here.length === 0 || there.length === 0;
+  if (shorter.length === longer.length) return telling >= 3 || mayBeSamePlace;
+  return telling >= 3 ? mayBeSamePlace : telling === 2 && samePlace;
+}
+
+/** Gives a Map from the id of each event that another source also lists to the id of the copy that is shown. */
+export function findDuplicates(events, timeZone) {
+  const duplicateOf = new Map();
+  const twins = new Map();
+
+  function compare(group, mayPair) {
+    if (group.every((event) => event.sourceId === group[0].sourceId)) return;
+    const cardsByWord = new Map();
+    for (const event of group.toSorted(byPreference)) {
+      const candidate = { ...event, words: wordsOf(event.title) };
+      const matches = [...new Set(candidate.words.flatMap((word) => cardsByWord.get(word) ?? []))].filter(
+        (other) =>
+          other.sourceId !== event.sourceId &&
+          !twins.get(other.id)?.some((twin) => twin.sourceId === event.sourceId) &&
+          mayPair(other, event) &&
+          sameEvent(other, candidate),
+      );
+      const card = matches.find((other) => other.words.length === candidate.words.length) ?? matches[0];
+      if (card) {
+        const joining = [event, ...(twins.get(event.id) ?? [])];
+        twins.set(card.id, [...(twins.get(card.id) ?? []), ...joining]);
+        for (const twin of joining) duplicateOf.set(twin.id, card.id);
+        continue;
+      }
+      for (const word of candidate.words) {
+        if (!cardsByWord.has(word)) cardsByWord.set(word, []);
+        cardsByWord.get(word).push(candidate);
+      }
+    }
+  }
+
+  // A club may cancel its own listing of an event that goes ahead, so only a team's cancellation speaks for both.
+  const standing = events.filter((event) => !event.cancelled || isGame(event));
+  for (const group of groupBy(standing, (event) => event.start).values()) compare(group, () => true);
+
+  // One source may know a game's time while the other still has only its day.
+  const games = standing.filter((event) => event.category === "sports" && !duplicateOf.has(event.id));
+  for (const group of groupBy(games, (game) => campusDate(game.start, timeZone)).values()) {
+    if (group.some((game) => game.allDay)) compare(group, (a, b) => a.allDay !== b.allDay);
+  }
+  return duplicateOf;
+}

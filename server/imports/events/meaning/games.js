@@ -1,0 +1,26 @@
+import { groupBy } from "../collections.js";
+
+const SIDE = /\s(at|@|vs\.?|versus)\s/i;
+// "Springfield, IL", "Springfield, Ill., Memorial Field" or "Ponce, Puerto Rico", but not "Field House, Court 2".
+const TOWN =
+  /^([^,\d]+), ?(?:[A-Z]{2}|(?:[A-Z][a-z]{0,4}\. ?)+|Alaska|Hawai'?i|Idaho|Iowa|Maine|Ohio|Texas|Utah|Puerto Rico)(?:$|[,/(]| [\d/(])/;
+const FEWEST_HOME_GAMES = 3;
+
+const sideOf = ({ title }) => SIDE.exec(title)?.[1].toLowerCase();
+const visiting = (game) => ["at", "@"].includes(sideOf(game));
+const townOf = ({ location }) => TOWN.exec(location)?.[1].toLowerCase();
+
+/**
+ * Gives a test for whether a game of this schedule is away. "at" always is. "vs" is also used on neutral ground,
+ * which shows as a town other than the one that has most of the "vs" games.
+ */
+export function awayTest(games) {
+  const hosted = games.filter((game) => !visiting(game));
+  const [commonest = []] = [...groupBy(hosted, townOf).values()].sort((a, b) => b.length - a.length);
+  const elsewhere = (town) =>
+    commonest.length >= FEWEST_HOME_GAMES && town !== undefined && town !== townOf(commonest[0]);
+  return (game) => visiting(game) || elsewhere(townOf(game));
+}
+
+/** On a campus calendar "at" mostly names a place, so only a title such as "(Baseball) Northfield at Lakeside" counts. */
+export const isListedAsAway = (event) => event.category === "sports" && /^\(.+\) /.test(event.title) && visiting(event);

@@ -1,0 +1,75 @@
+import { pictureType } from "../../../domain/pictures.js";
+import { searchWords } from "../../../domain/search.js";
+import { HOUR } from "../../../domain/time.js";
+import { plainLine, plainText } from "../plainText.js";
+import { digest } from "./collections.js";
+import { categoryOf } from "./meaning/category.js";
+import { offersFreeFood } from "./meaning/freeFood.js";
+import { awayTest, isListedAsAway } from "./meaning/games.js";
+import { readTitle } from "./meaning/title.js";
+
+const ASSUMED_LENGTH = 2 * HOUR;
+// Keeps the longest description within what PostgreSQL can index.
+const MAX_SEARCH_WORDS = 2000;
+const SIGN_IN_REQUEST = /\b(sign|log) ?in to (download|see|view|display)\b/i;
+
+/** Turns any reader's entries into events as Belltower stores them. Times are epoch milliseconds. */
+export function normalize(entries, source) {
+  // A series repeats its text hundreds of times, and reading text is the slow part.
+  const described = new Map();
+  const events = new Map();
+  for (const entry of entries) {
+    const { externalId, occurrence, start, end, allDay } = entry;
+    const textKey = digest([entry.title, entry.description, entry.location, entry.organizer, entry.labels]);
+    if (!described.has(textKey)) described.set(textKey, describe(entry, source));
+    const { calledOff, ...text } = described.get(textKey);
+    events.set(`${externalId}\n${occurrence}`, {
+      externalId,
+      occurrence,
+      ...text,
+      start,
+      end: end > start ? end : start + ASSUMED_LENGTH,
+      endKnown: end > start,
+      allDay,
+      timeTba: allDay && source.type === "athletics",
+      cancelled: entry.cancelled || calledOff,
+      sourceType: source.type,
+      sourceUrl: webLink(entry.link) ?? webLink(source.pageUrl) ?? null,
+    });
+  }
+  const all = [...events.values()].sort((a, b) => a.start - b.start);
+  const isAway = source.type === "athletics" ? awayTest(all) : isListedAsAway;
+  return all.map((event) => Object.assign(event, { away: isAway(event) }));
+}
+
+function describe(entry, source) {
+  const { title, calledOff } = readTitle(plainLine(entry.title));
+  const description = plainText(entry.description);
+  const place = plainLine(entry.location).replace(/^[, ]+|,$/g, "");
+  const location = SIGN_IN_REQUEST.test(place) ? "" : place;
+  const organizer = plainLine(entry.organizer) || null;
+  const labels = (entry.labels ?? []).map(plainLine).filter(Boolean);
+  const freeFood = offersFreeFood({ title, description, labels });
+  const category = categoryOf(
+    { title, description, organizer, labels, freeFood, studentRun: entry.studentRun },
+    source,
+  );
+  return {
+    title,
+    description,
+    location,
+    organizer,
+    category,
+    freeFood: freeFood || category === "free_food",
+    picture: pictureType({ title, description, category }),
+    // By name, since most publishers give each date of a series an id of its own.
+    seriesKey: digest([source.id, title.toLowerCase(), organizer]),
+    search: searchWords(title, location, organizer, description).slice(0, MAX_SEARCH_WORDS).join(" "),
+    calledOff,
+  };
+}
+
+function webLink(text) {
+  const url = text && URL.parse(text.replaceAll("&amp;", "&"));
+  return /^https?:$/.test(url?.protocol) ? url.href : undefined;
+}

@@ -1,0 +1,76 @@
+import { isWebAddress, toUrl } from "../addresses.js";
+import { FeedError } from "../FeedError.js";
+import { normalize } from "./normalize.js";
+import { refuseTooMany } from "./Page.js";
+
+const MAX_PAGES = 300;
+const MAX_WARNINGS = 20;
+
+const READERS = {
+  ics: () => import("./ics.js"),
+  localist: () => import("./localist.js"),
+  engage: () => import("./engage.js"),
+};
+
+/**
+ * Reads every page of a source, through `load(address)`, into `{events, warnings, skippedIds}`.
+ * `options` are the campus's `timeZone` and the `from` and `to` of `repeatWindow`.
+ * It is all or nothing: a page that fails or falls short throws a FeedError.
+ */
+export async function readFeed(source, options, load) {
+  const pages = await readPages(source, options, load);
+  const [entries, warnings, skippedIds] = ["entries", "warnings", "skippedIds"].map((list) =>
+    pages.flatMap((page) => page[list]),
+  );
+  if (skippedIds.length > 0 && pages.every((page) => page.readable === 0)) {
+    throw new FeedError(`No event in the feed can be read. ${warnings.at(-1)}`);
+  }
+  const events = normalize(entries, {
+    ...source,
+    type: source.type ?? (pages[0].athletics ? "athletics" : "campus"),
+    pageUrl: source.pageUrl ?? pages[0].siteUrl ?? siteOf(source.url),
+  });
+  const unlisted = warnings.splice(MAX_WARNINGS).length;
+  return {
+    events,
+    warnings: unlisted ? [...warnings, `And ${unlisted} more.`] : warnings,
+    skippedIds,
+    completeUntil: pages[0].completeUntil,
+  };
+}
+
+async function readPages(source, options, load) {
+  const reader = await READERS[source.format]();
+  // A file is read as it is, even if it is one page of many.
+  const url = isWebAddress(source.url) ? source.url : undefined;
+  const pages = [];
+  let rowsRead = 0;
+  let previous;
+  do {
+    const position = { ...options, url, pagesRead: pages.length, rowsRead };
+    const text = await load(url ? reader.pageAddress(url, position) : source.url);
+    if (!/\S/.test(text)) throw new FeedError("The feed is blank.");
+    if (text.slice(0, 8).includes("\0")) throw new FeedError("The feed is not UTF-8 text. Save it as UTF-8.");
+    if (/^\s*</.test(text))
+      throw new FeedError("The source gave a web page, perhaps an error page, in place of a feed.");
+
+    const page = reader.readPage(text, position);
+    if (text.includes("\ufffd")) page.warnings.push("The feed is not all UTF-8, so some letters show as \ufffd.");
+    const ids = page.entries.map((entry) => entry.externalId).join();
+    const fallsShort = page.rows === 0 ? page.more || pages.length > 0 : ids !== "" && ids === previous;
+    if (url && fallsShort) throw new FeedError(`The feed is incomplete: page ${pages.length + 1} has nothing new.`);
+    if (pages.push(page) > MAX_PAGES) throw new FeedError(`The feed has more than ${MAX_PAGES} pages.`);
+    rowsRead += page.rows;
+    refuseTooMany(rowsRead);
+    previous = ids;
+  } while (url && pages.at(-1).more);
+  return pages;
+}
+
+/** Where to send a student when an event has no link. Never the feed's own address, which may hold a secret. */
+function siteOf(address) {
+  if (!isWebAddress(address)) return undefined;
+  const { origin, pathname } = toUrl(address);
+  const googleCalendar = /^\/calendar\/ical\/([^/]+)\/public\//.exec(pathname)?.[1];
+  return googleCalendar ? `${origin}/calendar/embed?src=${googleCalendar}` : origin;
+}
