@@ -11,3 +11,6 @@ CREATE TABLE media (
 CREATE INDEX media_owner ON media (owner_id);
 CREATE INDEX media_event ON media (event_id) WHERE event_id IS NOT NULL;
 CREATE INDEX media_listing ON media (listing_id) WHERE listing_id IS NOT NULL;
+CREATE INDEX media_unused ON media (created_at) WHERE event_id IS NULL AND listing_id IS NULL;
+-- JPEG does not compress further, so PostgreSQL is told not to try.
+ALTER TABLE media ALTER photo SET STORAGE EXTERNAL, ALTER thumbnail SET STORAGE EXTERNAL;
