@@ -2,6 +2,7 @@ CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
   display_name text NOT NULL,
+  phone text UNIQUE,
   role text NOT NULL DEFAULT 'student' CHECK (role IN ('student', 'moderator')),
   banned boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
@@ -26,6 +27,29 @@ BEGIN
   RETURN NULL;
 END $$;
 CREATE TRIGGER session_ended AFTER DELETE ON sessions FOR EACH ROW EXECUTE FUNCTION announce_session_end();
+
+-- A row outlives its code by a day, since the rows are also what an address's allowance is counted from.
+CREATE TABLE codes (
+  request_hash text PRIMARY KEY,
+  code_hash text NOT NULL,
+  -- A mail address or a phone number.
+  address text NOT NULL,
+  -- The account that is confirming this phone number. Null for a sign-in code.
+  confirmer_id uuid REFERENCES users ON DELETE CASCADE,
+  tries_left integer NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX codes_address ON codes (address);
+CREATE INDEX codes_confirmer ON codes (confirmer_id) WHERE confirmer_id IS NOT NULL;
+
+-- Moderators who were named before their first sign-in.
+CREATE TABLE invited_moderators (email text PRIMARY KEY);
+
+-- All that stays of a deleted account that was banned or had open reports against it.
+CREATE TABLE kept_addresses (
+  address_hash text PRIMARY KEY,
+  banned boolean NOT NULL
+);
 
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

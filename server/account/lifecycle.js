@@ -1,0 +1,39 @@
+import { forgetAllowances } from "../access/rateLimits.js";
+import { hashSecret } from "../access/secrets.js";
+import { deleteCodesSentTo } from "./codeQueries.js";
+import {
+  deleteKeptAddress,
+  deleteUser,
+  insertUser,
+  keepAddress,
+  lockKeptAddress,
+  lockUser,
+  takeInvitation,
+} from "./queries.js";
+
+/** A ban or open reports that an earlier account at this address left behind pass to the new one. */
+export async function createAccount(tx, { email, displayName }) {
+  const addressHash = hashSecret(email);
+  const kept = await lockKeptAddress(tx, addressHash);
+  const role = (await takeInvitation(tx, email)) ? "moderator" : "student";
+  const user = await insertUser(tx, { email, displayName, role, banned: kept?.banned ?? false });
+  if (kept) {
+    await deleteKeptAddress(tx, addressHash);
+  }
+  return user;
+}
+
+/** Foreign keys take with the user's row all that points at it. The rest is keyed by address or by text. */
+export const deleteAccount = (db, userId) =>
+  db.transaction(async (tx) => {
+    // The lock keeps a ban or a report from arriving between the check and the deletion.
+    const user = await lockUser(tx, userId);
+    if (!user) return;
+    if (user.banned) {
+      const addressHash = hashSecret(user.email);
+      await keepAddress(tx, addressHash, user.banned);
+    }
+    await deleteCodesSentTo(tx, [user.email, user.phone]);
+    await forgetAllowances(tx, [userId]);
+    await deleteUser(tx, userId);
+  });
