@@ -54,3 +54,9 @@ CREATE TABLE saves (
   PRIMARY KEY (user_id, event_id)
 );
 CREATE INDEX saves_event ON saves (event_id);
+
+CREATE TABLE calendar_feeds (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  token_hash text NOT NULL UNIQUE,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);

@@ -1,0 +1,67 @@
+import * as z from "zod";
+import { MAX_PENDING_SUBMISSIONS } from "../../../domain/events.js";
+import { submissionSchema } from "../../../domain/schemas/events.js";
+import { id, instant } from "../../../domain/schemas/fields.js";
+import { pageQuery, toPage } from "../../http/paging.js";
+import { conflict, forbidden, notFound } from "../../http/refusals.js";
+import { attachPhotos } from "../../media/queries.js";
+import { findEvent } from "../queries.js";
+import {
+  deletePendingSubmission,
+  insertSubmission,
+  listSubmissions,
+  lockSubmitter,
+  submissionsSoFar,
+} from "./queries.js";
+
+const TOO_MANY = `You already have ${MAX_PENDING_SUBMISSIONS} events waiting for review. Withdraw one or wait for a decision.`;
+
+async function submit(tx, viewer, submission) {
+  await lockSubmitter(tx, viewer.id);
+  const { pending, repeatedId } = await submissionsSoFar(tx, viewer.id, submission.clientId);
+  if (repeatedId) return findEvent(tx, viewer, repeatedId);
+  if (pending >= MAX_PENDING_SUBMISSIONS) throw conflict("too_many_pending", TOO_MANY);
+
+  const { id: eventId } = await insertSubmission(tx, viewer.id, submission);
+  if (submission.photoKey) await attachPhotos(tx, viewer.id, { eventId }, [submission.photoKey]);
+  return findEvent(tx, viewer, eventId);
+}
+
+async function withdraw(db, viewer, eventId) {
+  if (await deletePendingSubmission(db, viewer.id, eventId)) return;
+  const event = await findEvent(db, viewer, eventId);
+  if (!event) throw notFound("event");
+  if (event.submitterId !== viewer.id) throw forbidden("Only the person who submitted an event can withdraw it.");
+  throw conflict("already_reviewed", "This event has already been reviewed, so it can’t be withdrawn.");
+}
+
+export const submissionRoutes = ({ db }) => [
+  {
+    method: "POST",
+    path: "/events",
+    summary: `Submits an event for review. At most ${MAX_PENDING_SUBMISSIONS} of yours can wait at a time`,
+    access: "account",
+    rateLimit: { count: 100, seconds: 3600 },
+    status: 201,
+    body: submissionSchema,
+    handle: ({ viewer, body }) => db.transaction((tx) => submit(tx, viewer, body)),
+  },
+  {
+    method: "DELETE",
+    path: "/events/:id",
+    summary: "Withdraws a submission of yours that is still pending",
+    access: "account",
+    params: z.object({ id }),
+    handle: ({ viewer, params }) => withdraw(db, viewer, params.id),
+  },
+  {
+    method: "GET",
+    path: "/me/submissions",
+    summary: "Your submitted events with their status, newest first",
+    access: "account",
+    query: z.object(pageQuery([instant, id])),
+    async handle({ viewer, query }) {
+      return toPage(await listSubmissions(db, viewer.id, query), query.limit, (event) => [event.createdAt, event.id]);
+    },
+  },
+];
