@@ -1,5 +1,7 @@
 import { DAY } from "../../domain/time.js";
 import { every } from "../jobs/schedules.js";
-import { deleteOldEvents } from "./queries.js";
+import { deleteOldSubmissions } from "./submissions/queries.js";
 
-export const eventJobs = ({ db }) => [{ name: "clean:events", dueSince: every(DAY), run: () => deleteOldEvents(db) }];
+export const eventJobs = ({ db }) => [
+  { name: "clean:submissions", dueSince: every(DAY), run: () => deleteOldSubmissions(db) },
+];

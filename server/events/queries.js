@@ -33,5 +33,3 @@ export const listMonthEvents = (db, viewer, { since, from, to }) =>
     WHERE ${eventIsListed(viewer)} AND ends_at > ${since} AND starts_at < ${to}
       ${from > since ? sql`AND starts_at >= ${from}` : empty}
     ORDER BY starts_at, id`);
-
-export const deleteOldEvents = (db) => db.run(sql`DELETE FROM events WHERE ends_at < now() - interval '180 days'`);

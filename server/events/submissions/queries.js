@@ -31,3 +31,6 @@ export const listSubmissions = (db, userId, { cursor, limit }) =>
 
 export const deletePendingSubmission = (db, userId, id) =>
   db.run(sql`DELETE FROM events WHERE id = ${id} AND submitter_id = ${userId} AND status = 'pending'`);
+
+export const deleteOldSubmissions = (db) =>
+  db.run(sql`DELETE FROM events WHERE submitter_id IS NOT NULL AND ends_at < now() - interval '1 year'`);
