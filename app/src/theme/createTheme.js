@@ -1,0 +1,44 @@
+import { darkColors, lightColors } from "./colors";
+
+const DESIGN_WIDTH = 390;
+const TABLET_FROM = 600;
+const WIDEST_CONTENT = 960;
+const SMALLEST_TARGET = 44;
+// Below 0.9, captions on a 320 pt phone become too small to read.
+const SCALE_LIMITS = { least: 0.9, most: 1.35 };
+
+/**
+ * Colors and sizes for one window.
+ * @param {boolean} dark
+ * @param {number} width - Of the window
+ * @param {number} shortSide - Of the display, so that a phone on its side is not scaled like a tablet
+ * @param {number} fontScale - The reader's text size, 1 by default
+ */
+export function createTheme({ dark, width, shortSide, fontScale }) {
+  const colors = dark ? darkColors : lightColors;
+  const ratio = Math.min(width, shortSide) / DESIGN_WIDTH;
+  const factor = Math.min(Math.max(ratio, SCALE_LIMITS.least), SCALE_LIMITS.most);
+  const scale = (size) => Math.round(size * factor);
+  const wide = width >= TABLET_FROM;
+  const contentWidth = wide ? Math.min(Math.round(width * 0.92), WIDEST_CONTENT) : width;
+  const gutter = scale(14);
+  const radius = scale(14);
+
+  return {
+    dark,
+    colors,
+    scale,
+    wide,
+    largeText: fontScale >= 1.4,
+    columns: wide ? 2 : 1,
+    contentWidth,
+    gutter,
+    gap: scale(10),
+    radius,
+    target: Math.max(SMALLEST_TARGET, scale(SMALLEST_TARGET)),
+    // Safari zooms in on a field whose text is smaller than 16.
+    fieldFontSize: Math.max(16, scale(15)),
+    content: { width: "100%", maxWidth: contentWidth, alignSelf: "center", paddingHorizontal: gutter },
+    card: { backgroundColor: colors.card, borderRadius: radius, boxShadow: "0 2px 6px rgba(0, 0, 0, 0.08)" },
+  };
+}
