@@ -1,0 +1,1 @@
+export const isWebAddress = (url) => /^https?:\/\//i.test(url);
