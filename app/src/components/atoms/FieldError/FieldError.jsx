@@ -1,0 +1,11 @@
+import Text from "../Text/Text";
+
+/** What is wrong with a field, read out as it appears. It draws nothing without a message. */
+export default function FieldError({ message, ...props }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="danger" {...props}>
+      {message}
+    </Text>
+  );
+}

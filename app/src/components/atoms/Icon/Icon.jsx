@@ -1,0 +1,18 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { View } from "react-native";
+import { useTheme } from "../../../theme";
+
+/**
+ * A decorative Ionicon; whatever holds it carries the label. Its box is fixed, so nothing moves when the font arrives.
+ * @param {number} size - On a 390 pt phone
+ * @param {string} color - A color role, or a color from the theme
+ */
+export default function Icon({ name, size = 20, color = "action", style }) {
+  const { colors, scale } = useTheme();
+  const side = scale(size);
+  return (
+    <View aria-hidden style={[{ width: side, height: side, alignItems: "center", justifyContent: "center" }, style]}>
+      <Ionicons name={name} size={side} color={colors[color] ?? color} />
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import { defineStyles } from "../../../theme";
+
+export default defineStyles(({ target }) => ({
+  target: { minWidth: target, minHeight: target },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+}));

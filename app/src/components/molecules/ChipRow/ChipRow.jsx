@@ -1,0 +1,32 @@
+import { ScrollView, View } from "react-native";
+import { useTheme } from "../../../theme";
+import useStyles from "./styles";
+
+/**
+ * Chips in a line that scrolls out to the screen's edges.
+ * @param {string} label - Names the group for screen readers
+ * @param {boolean} wrap - Several lines instead, for forms and sheets. Wide screens always wrap, for want of a swipe
+ */
+export default function ChipRow({ label, wrap, style, children }) {
+  const styles = useStyles();
+  const { wide } = useTheme();
+  const group = { role: "group", "aria-label": label };
+  if (wrap || wide)
+    return (
+      <View {...group} style={[styles.wrapped, style]}>
+        {children}
+      </View>
+    );
+  return (
+    <ScrollView
+      {...group}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, style]}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}

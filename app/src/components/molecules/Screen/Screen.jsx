@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import IconButton from "../../atoms/IconButton/IconButton";
+import Header from "../Header/Header";
+import OfflineBar from "../OfflineBar/OfflineBar";
+import ScrollArea from "../ScrollArea/ScrollArea";
+import useStyles from "./styles";
+import { TabFrame } from "./TabFrame";
+
+/**
+ * The frame of every screen: header, offline bar, safe areas and room for the keyboard.
+ * @param {string} title
+ * @param {ReactNode} right - Header buttons; the tabs bring their own
+ * @param {ReactNode} toolbar - Fixed under the header
+ * @param {ReactNode} footer - Fixed at the bottom, above the keyboard
+ * @param {boolean} scroll - False when the child scrolls by itself, as a List does
+ * @param {object} status - From useRefresh; turns on pull to refresh
+ * @param {ReactNode} hero - Scrolls above the content, without its margins
+ */
+export default function Screen({ title, right, toolbar, footer, scroll = true, children, ...scrollProps }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const tab = useContext(TabFrame);
+  const homeBar = tab ? 0 : insets.bottom;
+  const back = <IconButton variant="header" icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />;
+
+  useEffect(() => {
+    if (!tab) navigation.setOptions({ title });
+  }, [navigation, tab, title]);
+
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.screen}>
+      <Header title={title} left={tab?.left ?? back} right={right ?? tab?.right} />
+      <OfflineBar />
+      <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {scroll ? <ScrollArea {...scrollProps}>{children}</ScrollArea> : <View style={styles.body}>{children}</View>}
+      </View>
+      <View style={[footer ? styles.footer : null, { paddingBottom: homeBar }]}>
+        {footer ? <View style={styles.footerContent}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useState } from "react";
+import { Animated, Easing, Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReducedMotion } from "../../../utils/useReducedMotion";
+import SheetHeading from "./SheetHeading";
+import useStyles from "./styles";
+
+const RISE = 240;
+const DRAG_TO_CLOSE = 80;
+
+const settle = (offset) =>
+  Animated.timing(offset, {
+    toValue: 0,
+    duration: 200,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: false,
+  }).start();
+
+function OpenSheet({ title, onClose, footer, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(reducedMotion ? 0 : RISE));
+  const [grabbedAt, setGrabbedAt] = useState(0);
+  const dragged = ({ changedTouches }) => Math.max(0, changedTouches[0].clientY - grabbedAt);
+
+  useEffect(() => {
+    settle(offset);
+  }, [offset]);
+
+  return (
+    <Modal transparent aria-label={title} onRequestClose={() => onClose()}>
+      <View style={styles.backdrop} onClick={() => onClose()} />
+      <Animated.View
+        style={[styles.surface, styles.panel, { paddingBottom: bottom, transform: [{ translateY: offset }] }]}
+      >
+        <View
+          style={styles.grip}
+          onTouchStart={({ touches }) => setGrabbedAt(touches[0].clientY)}
+          onTouchMove={(event) => offset.setValue(dragged(event))}
+          onTouchEnd={(event) => (dragged(event) > DRAG_TO_CLOSE ? onClose() : settle(offset))}
+        >
+          <View style={styles.handle} />
+          <SheetHeading title={title} onClose={onClose} />
+        </View>
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+      </Animated.View>
+    </Modal>
+  );
+}
+
+/**
+ * The web's sheet is a modal dialog, which keeps focus inside it and closes on Escape. It also spares the page
+ * the animation and gesture libraries that the phone's sheet needs.
+ */
+export default function Sheet({ visible, ...props }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}

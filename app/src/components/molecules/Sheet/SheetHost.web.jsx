@@ -1,0 +1,4 @@
+/** The web's sheets need no host. */
+export default function SheetHost({ children }) {
+  return children;
+}
