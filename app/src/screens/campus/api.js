@@ -1,0 +1,3 @@
+import { http } from "../../utils/http";
+
+export const fetchCampus = () => http.get("/campus");

@@ -1,0 +1,3 @@
+import { http } from "../utils/http";
+
+export const fetchMe = () => http.get("/me");
