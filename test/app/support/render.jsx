@@ -1,0 +1,47 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, cleanup, render, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import App from "../../../app/src/App";
+import { endSession } from "../../../app/src/session";
+import { writeVault } from "../../../app/src/session/vault";
+import { useQuestion } from "../../../app/src/utils/confirm";
+import { useOnline } from "../../../app/src/utils/connectivity";
+import { navigationRef } from "../../../app/src/utils/navigation";
+import { clearSavedData } from "../../../app/src/utils/storage";
+import { dismissToast } from "../../../app/src/utils/toast";
+import { CAMPUS } from "./campus";
+import { fakeServer } from "./fakeServer";
+
+export { CAMPUS, MODERATOR, SERVER_URL, STUDENT } from "./campus";
+export { refusal, UNREACHABLE } from "./fakeServer";
+
+export const TOKEN = "token-for-tests";
+
+/**
+ * Launches the whole app from a deep link, such as "events/ID", as a guest or as `user`.
+ * @returns The fake server, which gives `answers`
+ */
+export async function renderApp(path = "", { user, answers } = {}) {
+  const server = fakeServer({ "GET /campus": CAMPUS, "GET /me": user, ...answers });
+  if (user) await writeVault(JSON.stringify({ token: TOKEN, user }));
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path.includes("://") ? path : `belltower://${path}`);
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return server;
+}
+
+/** Reports what the connectivity probe found. */
+export function setOnline(online) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  return act(async () => listener({ isConnected: online, isInternetReachable: online }));
+}
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  await clearSavedData();
+  dismissToast();
+  useQuestion.setState(null);
+  useOnline.setState(true);
+  jest.clearAllMocks();
+});
