@@ -1,4 +1,4 @@
-import { foodsIn } from "./foodWords.js";
+import { PROTEIN_KINDS, foodsIn } from "./foodWords.js";
 
 /** The parts that can go on a plate. A dish may also be a `condiment` (toppings too), a `drink` or a whole `batch`. */
 export const PLATE_PARTS = ["main", "vegetable", "fruit", "starch", "side", "dessert"];
@@ -9,6 +9,7 @@ const CUT_FOR_TOPPING =
   /\b(diced|chopped|shredded|sliced|shaved|grated|crumbled|julienne|minced|deli|pickled|dried)\b/i;
 const COOKED = /\b(steamed|roasted|grilled|saut[eé]|braised|blanched|seasoned|stewed|baked|fried|glazed)/i;
 const BATCH_PORTION = /\b(batch|recipe|gal(lon)?s?|(full|hotel|sheet) (pan|tray))\b/i;
+const ENTREE = /\b(entr[eé]e|main)/i;
 const GRAMS_PER_OUNCE = 28.35;
 
 const PART_OF_SECTION = [
@@ -53,7 +54,7 @@ export function partOf(dish, section = "") {
   if (name.head) return partByName(dish, name);
   const byStation = PART_OF_SECTION.find(([, pattern]) => pattern.test(dish.station ?? ""));
   if (byStation) return byStation[0];
-  return /^(entr[eé]e|main)/i.test(section) || isHearty(dish, 10) || dish.kcal >= 250 ? "main" : "side";
+  return ENTREE.test(section) || isHearty(dish, 10) || dish.kcal >= 250 ? "main" : "side";
 }
 
 const isHearty = ({ kcal, proteinG }, grams) => proteinG >= grams && kcal >= 90;
@@ -61,14 +62,15 @@ const isHearty = ({ kcal, proteinG }, grams) => proteinG >= grams && kcal >= 90;
 function partByName(dish, { foods, head }) {
   const names = (...kinds) => foods.some(({ kind }) => kinds.includes(kind));
   const under = (kcal) => Number.isFinite(dish.kcal) && dish.kcal < kcal;
-  const namesProtein = names("protein", "meatless", "cured");
+  const namesProtein = names(...PROTEIN_KINDS);
 
   if (head.kind === "drink" || head.kind === "dessert") return head.kind;
   if (head.kind === "sauce") return namesProtein && isHearty(dish, 15) ? "main" : "condiment";
+  if (ENTREE.test(dish.portion ?? "")) return "main";
   if (head.kind === "soup") return isHearty(dish, 10) && !under(180) ? "main" : "side";
   if (head.kind === "fruit" && !namesProtein) return /\bdried\b/i.test(dish.name) ? "condiment" : "fruit";
   if (CUT_FOR_TOPPING.test(dish.name) && !COOKED.test(dish.name) && !names("salad", "meal", "starch")) {
-    if (under(80)) return "condiment";
+    if (under(100)) return "condiment";
     if (under(130) && namesProtein) return "side";
   }
   if (namesProtein && isHearty(dish, 12) && !(head.kind === "cured" && under(130))) return "main";
@@ -83,7 +85,8 @@ function partByName(dish, { foods, head }) {
     case "meatless":
       return dish.proteinG >= (head.word.startsWith("egg") ? 8 : 6) ? "main" : "side";
     case "pulse":
-      return isHearty(dish, 9) ? "main" : "side";
+      if (isHearty(dish, 9)) return "main";
+      return names("starch") ? "starch" : "side";
     case "starch":
       return !under(300) && isHearty(dish, 10) && foods.some(({ kind }) => kind !== "starch") ? "main" : "starch";
     case "bread":

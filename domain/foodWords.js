@@ -65,6 +65,8 @@ const WORDS_BY_KIND = {
     green onion, green olive, jalapeno pepper, banana pepper, water chestnut, salami, pepperoni, prosciutto, bologna`),
 };
 
+export const PROTEIN_KINDS = ["protein", "meatless", "cured"];
+
 const KIND_OF = new Map(Object.entries(WORDS_BY_KIND).flatMap(([kind, list]) => list.map((word) => [word, kind])));
 const LONGEST_PHRASE = 3;
 const PHRASE_STARTS = new Set([...KIND_OF.keys()].flatMap((word) => (word.includes(" ") ? [word.split(" ")[0]] : [])));

@@ -1,6 +1,6 @@
 import { allergenWarning } from "./allergens.js";
 import { suitsDiets } from "./diets.js";
-import { PLATE_PARTS, dishKey, partOf, readDishName } from "./dishParts.js";
+import { PLATE_PARTS, dishKey, partOf } from "./dishParts.js";
 import { HEADLINE_KEYS, hasKnownNumbers, toOneDecimal } from "./nutrients.js";
 import { PLATE_GOALS } from "./plateGoals.js";
 import { findAnyPlate } from "./plateSearch.js";
@@ -61,15 +61,7 @@ function candidatesFrom(dishes) {
     const part = dish.part ?? partOf(dish);
     // Kitchens put zeros on rows that head a build-your-own bar.
     if (!PLATE_PARTS.includes(part) || kcal <= 0) continue;
-    candidates.set(identity, {
-      dish,
-      key,
-      part,
-      isMain: part === "main",
-      kcal,
-      proteinG,
-      name: readDishName(dish.name),
-    });
+    candidates.set(identity, { dish, key, part, isMain: part === "main", kcal, proteinG });
   }
   return [...candidates.values()];
 }

@@ -13,6 +13,7 @@ const calories = (min, max) => rule(1, 0, min, max);
 const proteinShareAtLeast = (share) => rule(-share, KCAL_PER_GRAM.proteinG, 0);
 const proteinShareAtMost = (share) => rule(share, -KCAL_PER_GRAM.proteinG, 0);
 
+/** Each goal's first rule is its calorie range. */
 export const PLATE_GOALS = [
   {
     id: "balanced",

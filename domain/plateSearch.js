@@ -1,6 +1,6 @@
 // Finds a plate if there is any, without trying them all: 1,200 dishes make 86 billion sets of four.
-// Similar dishes are clustered in a tree. A pick, "two from this cluster", is refined into its halves only while
-// the clusters' least and greatest sums can still meet every rule.
+// Similar dishes are clustered in a tree. A pick, "two from this cluster", is refined into the cluster's halves only
+// while the clusters' least and greatest sums can still meet every rule.
 import { PLATE_SIZES } from "./plateGoals.js";
 
 const HAS_A_MAIN = { min: 1, max: Infinity };
@@ -11,37 +11,42 @@ const AXES = [({ isMain }) => (isMain ? 10_000 : 0), ({ kcal }) => kcal, ({ prot
 /** Any plate of `kept` and `candidates` that has a main, meets the rules and `isNew`; null only when none exists. */
 export function findAnyPlate({ kept, candidates, rules, isNew }) {
   const limits = [...rules, HAS_A_MAIN];
-  const leafOf = (candidate) => {
-    const { kcal, proteinG, isMain } = candidate;
-    const sums = [...rules.map(({ measure }) => measure(kcal, proteinG)), Number(isMain)];
-    return { candidate, sample: candidate, capacity: 1, size: 1, least: sums, most: sums };
-  };
 
-  const canFit = (picks) =>
-    limits.every(({ min, max }, index) => {
-      let [least, most] = [0, 0];
+  // A cluster's `least` and `most` hold a value for each axis and then one for each limit.
+  function leafOf(candidate) {
+    const { kcal, proteinG, isMain } = candidate;
+    const sums = rules.map(({ measure }) => measure(kcal, proteinG));
+    const values = AXES.map((axis) => axis(candidate)).concat(sums, Number(isMain));
+    return { candidate, capacity: 1, width: -1, least: values, most: values };
+  }
+
+  function canFit(picks) {
+    for (let index = 0; index < limits.length; index += 1) {
+      let least = 0;
+      let most = 0;
       for (const { cluster, count } of picks) {
-        least += cluster.least[index] * count;
-        most += cluster.most[index] * count;
+        least += cluster.least[AXES.length + index] * count;
+        most += cluster.most[AXES.length + index] * count;
       }
-      return least <= max && most >= min;
-    });
+      if (least > limits[index].max || most < limits[index].min) return false;
+    }
+    return true;
+  }
 
   function refine(picks) {
-    if (picks.some(({ cluster, count }) => count > cluster.capacity) || !canFit(picks)) return null;
-    const largest = picks.reduce((a, b) => (b.cluster.size > a.cluster.size ? b : a));
-    if (largest.cluster.size === 1) {
+    if (!canFit(picks)) return null;
+    const widest = picks.reduce((a, b) => (b.cluster.width > a.cluster.width ? b : a));
+    if (widest.cluster.candidate) {
       const plate = picks.map(({ cluster }) => cluster.candidate);
       return isNew(plate) ? plate : null;
     }
-    const others = picks.filter((pick) => pick !== largest);
-    const [first, second] = halvesOf(largest.cluster);
-    for (let count = 0; count <= largest.count; count += 1) {
-      const shares = [
-        { cluster: first, count },
-        { cluster: second, count: largest.count - count },
-      ];
-      const plate = refine([...others, ...shares.filter((share) => share.count > 0)]);
+    const [first, second] = halvesOf(widest.cluster);
+    const mostFromFirst = Math.min(widest.count, first.capacity);
+    for (let count = Math.max(widest.count - second.capacity, 0); count <= mostFromFirst; count += 1) {
+      const finer = picks.filter((pick) => pick !== widest);
+      if (count > 0) finer.push({ cluster: first, count });
+      if (count < widest.count) finer.push({ cluster: second, count: widest.count - count });
+      const plate = refine(finer);
       if (plate) return plate;
     }
     return null;
@@ -64,29 +69,26 @@ export function findAnyPlate({ kept, candidates, rules, isNew }) {
 /** `capacity` is how many dishes a plate can take from the cluster: just one where they all share a name. */
 function clusterOf(members, { oneName }) {
   if (members.length === 1) return members[0];
-  const extreme = (side, pick) =>
-    members[0][side].map((start, index) => members.reduce((sum, member) => pick(sum, member[side][index]), start));
-  return {
-    members,
-    oneName,
-    sample: members[0].sample,
-    capacity: oneName ? 1 : members.length,
-    size: members.reduce((size, member) => size + member.size, 0),
-    least: extreme("least", Math.min),
-    most: extreme("most", Math.max),
-  };
+  const least = members[0].least.slice();
+  const most = members[0].most.slice();
+  for (const member of members) {
+    for (let index = 0; index < least.length; index += 1) {
+      least[index] = Math.min(least[index], member.least[index]);
+      most[index] = Math.max(most[index], member.most[index]);
+    }
+  }
+  const spreads = AXES.map((_, axis) => most[axis] - least[axis]);
+  const width = Math.max(...spreads);
+  return { members, oneName, capacity: oneName ? 1 : members.length, width, axis: spreads.indexOf(width), least, most };
 }
 
-/** Splits a cluster across the axis along which its dishes differ most, the first time that it is asked. */
+/** Splits a cluster in the middle of the axis along which its dishes differ most, the first time that it is asked. */
 function halvesOf(cluster) {
   if (cluster.halves) return cluster.halves;
-  const spreads = AXES.map((axis) => {
-    const values = cluster.members.map(({ sample }) => axis(sample));
-    return Math.max(...values) - Math.min(...values);
-  });
-  const axis = AXES[spreads.indexOf(Math.max(...spreads))];
-  const sorted = [...cluster.members].sort((a, b) => axis(a.sample) - axis(b.sample));
-  const middle = sorted.length >> 1;
-  cluster.halves = [sorted.slice(0, middle), sorted.slice(middle)].map((members) => clusterOf(members, cluster));
+  const middleOf = ({ least, most }) => least[cluster.axis] + most[cluster.axis];
+  const sorted = cluster.members.sort((a, b) => middleOf(a) - middleOf(b));
+  const firstAbove = sorted.findIndex((member) => middleOf(member) > middleOf(cluster));
+  const cut = firstAbove > 0 ? firstAbove : sorted.length >> 1;
+  cluster.halves = [sorted.slice(0, cut), sorted.slice(cut)].map((members) => clusterOf(members, cluster));
   return cluster.halves;
 }

@@ -1,15 +1,20 @@
 // Among the plates that meet a goal, picks one that a person would put together: a main, a vegetable or fruit, and
 // one starch. Each departure from that has a cost, and the cheapest plate wins. No cost is negative.
+import { readDishName } from "./dishParts.js";
+import { PROTEIN_KINDS } from "./foodWords.js";
 import { PLATE_SIZES, meetsRules } from "./plateGoals.js";
 
 const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 3.5 };
-const COST_OF_REPEAT = { main: 3.5, vegetable: 0.6, fruit: 2.5, starch: 7, side: 1.5, dessert: 9 };
+const COST_OF_REPEAT = { main: 3.5, vegetable: 0.6, fruit: 2.5, starch: 10, side: 1.5, dessert: 9 };
 const COST = {
   chance: 2,
   slightMain: 1.5,
   mouthful: 1.5,
   plainBread: 2.5,
-  sameFoodTwice: 2.5,
+  friesOrBarePasta: 0.8,
+  meatOnTheSide: 1.5,
+  twoStarchyMains: 1.25,
+  sameFoodTwice: 3.5,
   starchWithStarchyMain: 2.5,
   breadWithStarchyMain: 6,
   sweetWithSavory: 3,
@@ -17,11 +22,13 @@ const COST = {
   noStarch: 1.5,
   perKcalShortOfAMeal: 1 / 50,
 };
+const FRIES_OR_BARE_PASTA = /(fries|tots|pasta|noodles)$/;
 const KCAL_OF_A_MEAL = 350;
 const [FEWEST, MOST] = PLATE_SIZES;
 
 // Bounds the time on a huge menu. The plate that is best by then still meets the goal.
-const MOST_STEPS = 40_000;
+const MOST_STEPS = 50_000;
+const STEPS_TO_WEIGH_A_DISH = 5;
 
 /** A steady number from 0 to 1 for this seed and name (FNV-1a, then a MurmurHash3 mix). */
 function chance(seed, key) {
@@ -33,7 +40,8 @@ function chance(seed, key) {
 }
 
 function withTaste(candidate, seed) {
-  const { key, part, isMain, kcal, proteinG, dish, name } = candidate;
+  const { key, part, isMain, kcal, proteinG, dish } = candidate;
+  const name = readDishName(dish.name);
   const kind = name.head?.kind;
   const starchyMain = isMain && (dish.carbsG >= 25 || kind === "meal" || kind === "breakfast");
   const cost =
@@ -41,15 +49,21 @@ function withTaste(candidate, seed) {
     COST.chance * chance(seed, key) +
     (isMain && (kcal < 120 || proteinG < 6 || kind === "pulse") ? COST.slightMain : 0) +
     (kcal < (part === "vegetable" || part === "fruit" ? 20 : 45) ? COST.mouthful : 0) +
-    (kind === "bread" ? COST.plainBread : 0);
-  return { ...candidate, kind, starchyMain, cost, foods: name.foods.map(({ word }) => word) };
+    (kind === "bread" ? COST.plainBread : 0) +
+    (part === "starch" && FRIES_OR_BARE_PASTA.test(key) ? COST.friesOrBarePasta : 0);
+  const meatSide = part === "side" && kind !== "soup" && name.foods.some((food) => PROTEIN_KINDS.includes(food.kind));
+  const foods = name.foods.map(({ word }) => word);
+  return { dish, key, part, isMain, kcal, proteinG, kind, head: name.head?.word, foods, starchyMain, meatSide, cost };
 }
 
 function clash(a, b) {
-  let cost = a.name.head && b.foods.includes(a.name.head.word) ? COST.sameFoodTwice : 0;
-  if (a.starchyMain && (b.part === "starch" || b.starchyMain)) {
+  let cost = b.foods.includes(a.head) ? COST.sameFoodTwice : 0;
+  if (a.starchyMain && b.part === "starch") {
     cost += b.kind === "bread" ? COST.breadWithStarchyMain : COST.starchWithStarchyMain;
   }
+  if (a.starchyMain && b.starchyMain) cost += COST.twoStarchyMains;
+  // Bacon belongs beside eggs or pancakes, but not a scoop of egg salad beside a burger.
+  if (b.meatSide && a.isMain && a.dish.meal !== "breakfast") cost += COST.meatOnTheSide;
   if (a.kind === "breakfast" && (b.part === "vegetable" || b.kind === "soup")) cost += COST.sweetWithSavory;
   return cost;
 }
@@ -80,7 +94,7 @@ export function tastiestPlate({ kept, candidates, rules, isNew }, fallback, seed
   const taste = (list) => list.map((candidate) => withTaste(candidate, seed));
   const finished = (draft) => ({ plate: draft.plate, cost: draft.cost + costOfGaps(draft.plate, draft.kcal) });
   const ranked = taste(candidates).sort((a, b) => a.cost - b.cost);
-  const mostKcal = rules[0].max;
+  const [{ max: mostKcal }] = rules;
   let best = finished(taste(fallback).reduce(adding, EMPTY));
   let steps = 0;
 
@@ -101,6 +115,7 @@ export function tastiestPlate({ kept, candidates, rules, isNew }, fallback, seed
       const kcal = draft.kcal + next.kcal;
       if (placesLeft === 1 ? !meetsRules(rules, kcal, draft.proteinG + next.proteinG) : kcal > mostKcal) continue;
       if (draft.plate.some(({ key }) => key === next.key)) continue;
+      steps += STEPS_TO_WEIGH_A_DISH;
       fill(adding(draft, next), needsMain ? 0 : index + 1, size, ceiling);
     }
   }

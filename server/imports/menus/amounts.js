@@ -25,7 +25,7 @@ const KCAL_IN = { kcal: 1, cal: 1, calorie: 1, kj: 1 / 4.184 };
 const MCG_PER_IU_OF_VITAMIN_D = 0.025;
 const LARGEST_AMOUNT = 1_000_000;
 
-const AMOUNT = /^(<|less than|under)? ?[~≈]?(\d[\d,. ']*|[.,]\d+) ?\+? ?([a-z]*?)s?\.?[+*]?$/;
+const AMOUNT = /^(<|less than|under)? ?[~≈]?(\d[\d,. ']*(?:e[+-]\d+)?|[.,]\d+) ?\+? ?([a-z]*?)s?\.?[+*]?$/;
 const UNKNOWN = /^([-–—?]*|#?n\/?a|null|nan|none|unknown|tb[ad]|not available) ?(g|mg|mcg|kcal)?$/;
 
 /** A heading or a key as plain lower-case words: "TotalFat(g)" and "total_fat_g" both give "total fat g". */
@@ -51,7 +51,7 @@ export function nutrientNamed(heading) {
  */
 export function readAmount(value, { key, unit }) {
   if (typeof value !== "string" && typeof value !== "number") return { amount: null };
-  const text = String(value).trim().toLowerCase().replace(/\s+/g, " ").replace(/[µμ]/g, "u");
+  const text = String(value).normalize("NFKC").trim().toLowerCase().replace(/\s+/g, " ").replace(/[µμ]/g, "u");
   if (UNKNOWN.test(text)) return { amount: null };
 
   const [, below, digits, ownUnit] = (text.length < 40 && AMOUNT.exec(text)) || [];
@@ -64,8 +64,7 @@ export function readAmount(value, { key, unit }) {
 function readNumber(digits) {
   const text = digits.trim();
   if (/^[1-9]\d{0,2}([, ']\d{3})+(\.\d+)?$/.test(text)) return Number(text.replace(/[, ']/g, ""));
-  if (/^[1-9]\d{0,2}([. ]\d{3})+,\d+$/.test(text)) return Number(text.replace(/[. ]/g, "").replace(",", "."));
-  return Number(text.replace(",", "."));
+  return Number(text.replace(/ (?=\d{3})/g, "").replace(",", "."));
 }
 
 function conversion(unit, key) {

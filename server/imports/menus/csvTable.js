@@ -40,7 +40,19 @@ export function readTable(text) {
   const body = wholeFile(text, header.delimiter).filter(
     (record) => record.line > header.line && !isHeaderAgain(record),
   );
+  dropThousandsPoints(body, header);
   return { columns: header.columns, body };
+}
+
+/** Where spreadsheets write 2,5 and so part cells with semicolons, they write 1.250 for over a thousand. */
+function dropThousandsPoints(body, { columns, delimiter }) {
+  const positions = columns.nutrients.map(({ position }) => position);
+  const someAmountHas = (pattern) => body.some(({ cells }) => positions.some((at) => pattern.test(cells[at])));
+  const usesDecimalCommas = someAmountHas(/\d,\d\d?(?!\d)/) || (delimiter === ";" && !someAmountHas(/\.\d\d?(?!\d)/));
+  if (!usesDecimalCommas) return;
+  for (const { cells } of body) {
+    for (const at of positions) cells[at] &&= cells[at].replace(/^([1-9]\d{0,2})\.(?=\d{3}(?!\d))/, "$1");
+  }
 }
 
 function wholeFile(text, delimiter) {

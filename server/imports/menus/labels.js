@@ -59,6 +59,8 @@ export function titleCase(name) {
   if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
   return name.toLowerCase().replace(/\p{L}[\p{L}'’]*/gu, (word, position) => {
     if (INITIALS.test(word)) return word.toUpperCase();
-    return position > 0 && SMALL_WORDS.test(word) ? word : word.replace(/^./u, (first) => first.toUpperCase());
+    return position > 0 && SMALL_WORDS.test(word)
+      ? word
+      : word.replace(/^\p{Script=Latin}/u, (first) => first.toUpperCase());
   });
 }

@@ -41,7 +41,7 @@ export function normalize(rows, defaults) {
   return rows.flatMap((row) => {
     const dish = toDish(row, nutrientOf);
     if (PLACEHOLDER.test(dish.name)) return [];
-    const period = titleCase(clipped(row.period) || clipped(defaults.meal));
+    const period = titleCase((clipped(row.period) || clipped(defaults.meal)).normalize("NFKC").replace(/[.:]$/, ""));
     const mealLabel = period && !MEAL_IDS.includes(period.toLowerCase()) ? period : null;
     return (period ? mealsOf(period) : [null]).map((meal) => ({ date: row.date ?? null, meal, mealLabel, ...dish }));
   });
