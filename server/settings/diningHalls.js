@@ -27,15 +27,10 @@ const hall = (format, fields) =>
     ...fields,
   });
 
-export const diningHall = z.discriminatedUnion("format", [
+export const diningHallSchema = z.discriminatedUnion("format", [
   hall("nutrislice", { location: vendorId.optional() }),
   hall("dineoncampus", { location: vendorId }),
   hall("sodexo", { location: vendorId, menu: vendorId }),
   hall("campusdish", { location: vendorId }),
   hall("csv", { url: z.string().min(1) }),
 ]);
-
-export const diningHalls = z
-  .array(diningHall)
-  .refine((halls) => new Set(halls.map(({ id }) => id)).size === halls.length, "Two halls have the same id.")
-  .default([]);

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { campusLinkSchema } from "../../domain/schemas/campus.js";
 import { line, webAddress } from "../../domain/schemas/fields.js";
-import { diningHall as diningHallSchema } from "./diningHalls.js";
+import { diningHallSchema } from "./diningHalls.js";
 import { eventSourceSchema } from "./eventSources.js";
 import { nativeAppSchema } from "./nativeApp.js";
 

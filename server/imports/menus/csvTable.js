@@ -25,6 +25,9 @@ function records(text, options) {
 export function readTable(text) {
   if (/^\s*<(!doctype|html)/i.test(text)) throw new FeedError("Expected a CSV file, but got a web page.");
   if (text.startsWith("PK\u0003")) throw new FeedError("This is a spreadsheet workbook. Save it as CSV first.");
+  if (text.includes("\ufffd") || text.includes("\0")) {
+    throw new FeedError('The file is not UTF-8 text. Save it again as "CSV UTF-8".');
+  }
 
   const [header] = DELIMITERS.flatMap((delimiter) =>
     records(text.slice(0, LONGEST_ROW), { delimiter, to: ROWS_ABOVE_HEADER, skip_records_with_error: true }).map(
