@@ -1,6 +1,6 @@
 import { forgetAllowances } from "../access/rateLimits.js";
 import { hashSecret } from "../access/secrets.js";
-import { deleteCodesSentTo } from "./codeQueries.js";
+import { deleteSignInCodes } from "./codeQueries.js";
 import {
   deleteKeptAddress,
   deleteUser,
@@ -33,7 +33,7 @@ export const deleteAccount = (db, userId) =>
       const addressHash = hashSecret(user.email);
       await keepAddress(tx, addressHash, user.banned);
     }
-    await deleteCodesSentTo(tx, [user.email, user.phone]);
+    await deleteSignInCodes(tx, [user.email, user.phone]);
     await forgetAllowances(tx, [userId]);
     await deleteUser(tx, userId);
   });

@@ -1,12 +1,21 @@
 import { codeAnswerSchema, phoneSchema, profileSchema } from "../../domain/schemas/account.js";
 import { signInRequired } from "../http/refusals.js";
 import { codeText } from "./codeMessages.js";
+import { deleteSignInCodes } from "./codeQueries.js";
 import { issueCode, redeemCode } from "./codes.js";
 import { deleteAccount } from "./lifecycle.js";
-import { findUser, releasePhone, renameUser, setPhone } from "./queries.js";
+import { findUser, lockUser, releasePhone, renameUser, setPhone } from "./queries.js";
 
 // Another device can delete the account after this request was admitted.
 const orSignedOut = (user) => user ?? Promise.reject(signInRequired());
+
+/** Carriers reuse numbers, so a number belongs to whoever confirmed it last, and codes sent before then are void. */
+async function changePhone(tx, userId, phone) {
+  const user = await lockUser(tx, userId).then(orSignedOut);
+  await deleteSignInCodes(tx, [user.phone, phone]);
+  await releasePhone(tx, phone);
+  return setPhone(tx, userId, phone);
+}
 
 export const profileRoutes = ({ db, requireSms, refuseBlockedWords }) => [
   {
@@ -56,17 +65,13 @@ export const profileRoutes = ({ db, requireSms, refuseBlockedWords }) => [
     access: "account",
     body: codeAnswerSchema,
     handle: ({ viewer, body }) =>
-      redeemCode(db, { ...body, confirmerId: viewer.id }, async (tx, phone) => {
-        // Carriers reuse numbers, and a new holder must not be able to sign in as the last one.
-        await releasePhone(tx, phone);
-        return setPhone(tx, viewer.id, phone).then(orSignedOut);
-      }),
+      redeemCode(db, { ...body, confirmerId: viewer.id }, (tx, phone) => changePhone(tx, viewer.id, phone)),
   },
   {
     method: "DELETE",
     path: "/me/phone",
     summary: "Remove the phone number",
     access: "account",
-    handle: ({ viewer }) => setPhone(db, viewer.id, null).then(orSignedOut),
+    handle: ({ viewer }) => db.transaction((tx) => changePhone(tx, viewer.id, null)),
   },
 ];
