@@ -8,3 +8,10 @@ export const PHOTO_UNREADABLE = "That file is damaged or isn’t a photo. Choose
 
 export const photoPath = (key) => `/media/${key}`;
 export const thumbnailPath = (key) => `/media/${key}?size=thumb`;
+
+/** The size at which a photo is kept: its own, or less where its long edge is over the limit. */
+export function fittedSize({ width, height }) {
+  const factor = Math.min(1, PHOTO_LONG_EDGE / Math.max(width, height));
+  const fit = (edge) => Math.max(1, Math.round(edge * factor));
+  return { width: fit(width), height: fit(height) };
+}
