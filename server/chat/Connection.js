@@ -29,16 +29,16 @@ export class Connection {
     this.#context = context;
     this.#authDeadline = setTimeout(() => socket.close(CLOSE_CODES.authTimeout), AUTH_DEADLINE_MS);
     socket.on("message", (bytes, isBinary) => this.#queue(bytes, isBinary));
+    socket.on("ping", () => this.#dropIfNotReading());
     socket.on("pong", () => (this.#answeredPing = true));
     socket.on("close", () => clearTimeout(this.#authDeadline));
     // By now ws has closed the socket with the code for the client's fault.
     socket.on("error", () => {});
   }
 
-  /** A client that has stopped reading is dropped. It catches up when it reconnects. */
   send(frame) {
-    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) this.#socket.terminate();
-    else if (this.#isOpen) this.#socket.send(JSON.stringify(frame));
+    this.#dropIfNotReading();
+    if (this.#isOpen) this.#socket.send(JSON.stringify(frame));
   }
 
   /** Says why, and closes. */
@@ -68,6 +68,11 @@ export class Connection {
 
   get #isOpen() {
     return this.#socket.readyState === WebSocket.OPEN;
+  }
+
+  // Such a client loses nothing: it catches up when it reconnects.
+  #dropIfNotReading() {
+    if (this.#socket.bufferedAmount > MAX_UNSENT_BYTES) this.#socket.terminate();
   }
 
   // Reading stops while frames wait, so that a flood backs up on the client and not in this process.

@@ -21,7 +21,7 @@ const visibleThreads = (viewer) => sql`
       FROM users WHERE id = ${otherPersonId(viewer)}) AS "otherUser",
     (SELECT json_build_object(
         'id', id, 'title', title, 'priceCents', price_cents, 'photoKey', photo_keys[1],
-        'status', CASE WHEN hidden THEN 'hidden' ELSE status END)
+        'status', CASE WHEN hidden THEN 'hidden' ELSE status END, 'reserved', reserved)
       FROM listings WHERE id = threads.listing_id AND ${listingIsVisible(viewer)}) AS listing,
     (SELECT json_build_object('senderId', sender_id, 'body', left(body, 120))
       FROM messages WHERE thread_id = threads.id ORDER BY seq DESC LIMIT 1) AS "lastMessage",

@@ -1,0 +1,44 @@
+import { connectToChat } from "../../dev/chatClient.js";
+import { sql } from "../../server/db/index.js";
+
+export const listForSale = (db, seller, title = "27-inch monitor") =>
+  db.row(sql`
+    INSERT INTO listings (seller_id, title, category, price_cents, condition)
+    VALUES (${seller.id}, ${title}, 'electronics', 8000, 'good') RETURNING id, title`);
+
+/** Two new accounts, a listing, and their thread about it, still empty. */
+export async function startConversation(server) {
+  const [buyer, seller] = [await server.signUp("Bea Buyer"), await server.signUp("Sol Seller")];
+  const listing = await listForSale(server.db, seller);
+  const { body: thread } = await buyer.post("/threads", { listingId: listing.id });
+  return { buyer, seller, listing, thread };
+}
+
+/** A ready socket that closes when the test `t` ends. */
+export async function connectAs(t, server, account, options) {
+  const client = await connectToChat(server.url, account.token, options);
+  t.after(() => client.socket.terminate());
+  return client;
+}
+
+/** The same conversation with both people online, as `buying` and `selling`. */
+export async function startLiveConversation(t, server, sellersServer = server) {
+  const conversation = await startConversation(server);
+  return {
+    ...conversation,
+    buying: await connectAs(t, server, conversation.buyer),
+    selling: await connectAs(t, sellersServer, conversation.seller),
+  };
+}
+
+export const messagesHeardBy = (client) => client.frames.filter((frame) => frame.type === "message:new");
+
+export async function storedBodies(account, thread, query = "") {
+  const { body } = await account.get(`/threads/${thread.id}/messages${query}`);
+  return body.items.map((message) => message.body);
+}
+
+export const block = (db, blocker, blocked) =>
+  db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${blocker.id}, ${blocked.id})`);
+
+export const ban = (db, account) => db.run(sql`UPDATE users SET banned = true WHERE id = ${account.id}`);
