@@ -1,0 +1,72 @@
+import { isTextbook, MAX_ACTIVE_LISTINGS } from "../../domain/listings.js";
+import { conflict, forbidden, invalid, notFound, signInRequired } from "../http/refusals.js";
+import { attachPhotos } from "../media/queries.js";
+import {
+  confirmListing,
+  countActiveListings,
+  findByClientId,
+  findListing,
+  insertListing,
+  lockAccount,
+  markDeleted,
+  updateListing,
+} from "./queries.js";
+
+/** A transaction that waits for the same person's others, so that a limit counted in it holds. */
+export const inTurn = (db, viewer, work) =>
+  db.transaction(async (tx) => {
+    if (!(await lockAccount(tx, viewer.id))) throw signInRequired();
+    return work(tx);
+  });
+
+const withOwnListing = (db, viewer, id, work) =>
+  inTurn(db, viewer, async (tx) => {
+    const listing = await findListing(tx, viewer, id);
+    if (!listing) throw notFound("listing");
+    if (listing.sellerId !== viewer.id) throw forbidden("Only the seller can change this listing.");
+    return work(tx, listing);
+  });
+
+async function refuseOverLimit(tx, sellerId) {
+  if ((await countActiveListings(tx, sellerId)) < MAX_ACTIVE_LISTINGS) return;
+  throw conflict(
+    "listing_limit",
+    `You can have ${MAX_ACTIVE_LISTINGS} active listings at a time. Mark one sold or delete one first.`,
+  );
+}
+
+const fitCategory = (listing) => (isTextbook(listing) ? listing : { ...listing, courseCode: null, isbn: null });
+
+export const createListing = (db, viewer, fields) =>
+  inTurn(db, viewer, async (tx) => {
+    const first = fields.clientId && (await findByClientId(tx, viewer.id, fields.clientId));
+    if (first) return first;
+    await refuseOverLimit(tx, viewer.id);
+    const listing = await insertListing(tx, viewer.id, fitCategory({ description: "", ...fields }));
+    await attachPhotos(tx, viewer.id, { listingId: listing.id }, listing.photoKeys);
+    return listing;
+  });
+
+export const changeListing = (db, viewer, id, changes) =>
+  withOwnListing(db, viewer, id, async (tx, before) => {
+    const wanted = fitCategory({ ...before, ...changes });
+    const sold = wanted.status === "sold";
+    if (sold && changes.reserved) throw invalid({ reserved: "A sold listing can’t be reserved." });
+    if (before.status === "sold" && !sold) await refuseOverLimit(tx, viewer.id);
+
+    const listing = await updateListing(tx, { ...wanted, reserved: wanted.reserved && !sold });
+    if (!listing) throw forbidden("This listing is hidden, so it can’t be changed. You can still delete it.");
+    if (changes.photoKeys) await attachPhotos(tx, viewer.id, { listingId: id }, changes.photoKeys);
+    return listing;
+  });
+
+export const confirmStillForSale = (db, viewer, id) =>
+  withOwnListing(db, viewer, id, async (tx) => {
+    await confirmListing(tx, id);
+  });
+
+export const deleteListing = (db, viewer, id) =>
+  withOwnListing(db, viewer, id, async (tx) => {
+    await markDeleted(tx, id);
+    await attachPhotos(tx, viewer.id, { listingId: id }, []);
+  });
