@@ -1,4 +1,4 @@
-import { DAY } from "../../../../domain/time.js";
+import { DAY, MINUTE } from "../../../../domain/time.js";
 import { FeedError } from "../../FeedError.js";
 import { allDaySpan, instantOf, midnightOf, readStamp, wallOf } from "../wallClock.js";
 
@@ -18,7 +18,8 @@ export function readSchedule({ all, text }, zoneOf) {
   if (!start) throw new FeedError("it has no valid start");
 
   const [end] = stamps("DTEND");
-  const allDay = start.dateOnly || isYes(text("MICROSOFT-CDO-ALLDAYEVENT") ?? text("LIVEWHALE-ALL-DAY"));
+  const allDay =
+    start.dateOnly || fillsItsDays(start, end) || isYes(text("MICROSOFT-CDO-ALLDAYEVENT") ?? text("LIVEWHALE-ALL-DAY"));
   const local = (stamp) => localWall(stamp, zoneOf());
   const firstDay = allDay && midnightOf(local(start));
   const lengthTo = (stamp) =>
@@ -36,6 +37,10 @@ export function readSchedule({ all, text }, zoneOf) {
     replacesLater: all("RECURRENCE-ID")[0]?.params.RANGE === "THISANDFUTURE",
   };
 }
+
+/** WordPress writes an all-day event as running from 00:00 to 23:59:59. */
+const fillsItsDays = (start, end) =>
+  start.timeZone !== "UTC" && start.wall % DAY === 0 && end?.wall % DAY >= DAY - MINUTE;
 
 /** The wall time meant by a stamp that stands for a day. Outlook writes a local midnight in UTC. */
 export function localWall(stamp, timeZone) {

@@ -6,7 +6,7 @@ import { lowerCase } from "./words.js";
 const OPENING_LENGTH = 400;
 
 // What a telling and a hinting word count for in each part of an event.
-const WEIGHTS = { labels: [3, 1.5], title: [4, 2], organizer: [2, 0.5], description: [1.25, 0.5] };
+const WEIGHTS = { labels: [3, 1.5], title: [5, 2], organizer: [2, 0.5], description: [1.25, 0.5] };
 const SOME_EVIDENCE = 1;
 const CLEAR_EVIDENCE = 3;
 

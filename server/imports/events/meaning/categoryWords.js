@@ -5,7 +5,7 @@ const LETTER =
 
 /** Phrases whose words would point the wrong way. */
 export const MISLEADING = words(
-  `phi beta kappa, phi kappa phi, phi theta kappa, liberal art, state.of.the.art, the art of, arts (?:and|&) science,
+  `phi beta kappa, phi kappa phi, phi theta kappa, alpha (?:and )?omega, liberal art, state.of.the.art, the art of, arts (?:and|&) science,
   social (?:media|justice|work|science|security|impact), (?:high|academic|job).performance, thin film, reading day,
   meetings? (?:and|&) conference, academic/career`,
   "g",
@@ -59,7 +59,7 @@ export const CATEGORY_WORDS = {
       bible stud(?:y|ie), worship, (?:small|large) group, shabbat`,
     ),
     hinting: words(
-      `meeting, chapter, society, association, committee, tabling, spirituality, ministry, prayer, volunteer(?:ing)?,
+      `meeting, chapter, society, association, committee, spirituality, ministry, prayer, volunteer(?:ing)?,
       community ?service, service project, fundrais(?:er|ing)`,
     ),
   },
@@ -68,7 +68,8 @@ export const CATEGORY_WORDS = {
       `academic, lecture, seminar, colloqui(?:um|a), symposi(?:um|a), conference, webinar, research, thesis, dissertation,
       exam(?:ination)?, finals, midterm, tutoring, study (?:night|session|table|hall|group|hour|abroad|skill), keynote,
       (?:day of|no) classe, registration, grade, deadline, advising, commencement, graduation, scholarship, financial aid,
-      fafsa, (?:grad|graduate|law|medical|dental) (?:school|program), transfer, admissions, info(?:rmation)? session`,
+      fafsa, (?:grad|graduate|law|medical|dental) (?:school|program), transfer, admissions, info(?:rmation)? session,
+      hackathon`,
     ),
     hinting: words(
       `workshop, training, talk, panel, speaker, forum, discussion, conversation, debate, class(?:es)?, course, semester, major,
@@ -80,11 +81,12 @@ export const CATEGORY_WORDS = {
       `art, artist, artwork, music(?:al)?, concert, recital, orchestra, symphon(?:y|ic), band, choir, choral(?:e)?, chorus, jazz,
       quartet, ensemble, opera, a cappella, theat(?:er|re), ballet, dance (?:company|practice|workshop|showcase|team|class),
       performance, rehearsal, audition, comedy, improv, open mic, poetry, film, cinema, documentary, exhibit(?:ion)?, gallery,
-      painting, pottery, ceramic, printmaking, sculpture, photography, (?:figure|life) drawing, creative writing`,
+      painting, pottery, ceramic, printmaking, sculpture, photography, (?:figure|life) drawing, creative writing,
+      embroidery, crochet, knitting, calligraphy, dj`,
     ),
     hinting: words(
-      `dance, dancing, movie, screening, show, showcase, museum, craft(?:ing)?, paint, mural, author, fiction, literary, fashion,
-      creative, studio, dj, sing(?:ing|er)?, song, piano, guitar, embroidery, crochet, knitting, sewing, zine`,
+      `dance, dancing, movie, screening, show, museum, craft(?:ing)?, paint, mural, author, fiction, literary, fashion,
+      creative, studio, sing(?:ing|er)?, song, piano, guitar, sewing, zine`,
     ),
   },
   social: {

@@ -65,7 +65,7 @@ export function offersFreeFood({ title, description, labels }) {
   const text = lowerCase(`${title}\n${description}`);
   if (!ANY_FOOD.test(text)) return false;
 
-  const paidEvent = PAID_EVENT.test(text) || /fundrais|\bsale\b/i.test(title);
+  const paidEvent = PAID_EVENT.test(text) || /fundrais|potluck|\bsale\b/i.test(title);
   return text
     .replace(NOT_AN_OFFER, "_")
     .split(/(?<![ap]\.m)[.!?]\s|\n/)
