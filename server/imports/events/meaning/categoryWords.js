@@ -5,7 +5,8 @@ const LETTER =
 
 /** Phrases whose words would point the wrong way. */
 export const MISLEADING = words(
-  `phi beta kappa, phi kappa phi, phi theta kappa, alpha (?:and )?omega, liberal art, state.of.the.art, the art of, arts (?:and|&) science,
+  `phi beta kappa, phi kappa phi, phi theta kappa, psi chi, tau beta pi, chi alpha,
+  alpha (?:and )?omega, liberal art, state.of.the.art, the art of, arts (?:and|&) science,
   social (?:media|justice|work|science|security|impact), (?:high|academic|job).performance, thin film, reading day,
   meetings? (?:and|&) conference, academic/career`,
   "g",
@@ -30,7 +31,7 @@ export const CATEGORY_WORDS = {
     ),
     hinting: words(
       `professional, entrepreneur(?:ship|ial)?, start-?up, founder, business, industry, leadership, pitch, accelerator,
-      mentor(?:ing|ship)?, workplace, employee`,
+      mentor(?:ing|ship)?, workplace, employee, corporate`,
     ),
   },
   fitness: {
@@ -38,10 +39,10 @@ export const CATEGORY_WORDS = {
       `fitness, yoga, pilates, zumba, barre, hiit, workout, exercise, cardio, spin class, tai chi, meditation, mindfulness,
       (?:5|10)k, fun run, (?:run|running|walking) club, group (?:run|ride), hike, hiking, trek, climbing, bouldering,
       paddl(?:e|ing), kayak(?:ing)?, cycling, (?:weight|power)lifting, strength training, self.defense, kickboxing,
-      martial art, karate, taekwondo, judo, jiu.?jitsu, lap swim, recreation`,
+      martial art, karate, capoeira, taekwondo, judo, jiu.?jitsu, lap swim, recreation`,
     ),
     hinting: words(
-      "wellness, well-?being, mindful, walk, run, bike, gym, stretch(?:ing)?, nutrition, dietitian, mental health",
+      "wellness, well-?being, mindful, walk, run, bike, biking, adventure, gym, stretch(?:ing)?, nutrition, dietitian, mental health",
     ),
   },
   sports: {
@@ -56,7 +57,7 @@ export const CATEGORY_WORDS = {
     telling: words(
       `club, general (?:body|meeting|member), gbm, student org(?:anization)?, (?:involvement|activities|org) fair, call.?out,
       (?:weekly|monthly|chapter|member|mass|interest|exec|e-?board) meeting, student (?:government|senate), group ?business,
-      bible stud(?:y|ie), worship, (?:small|large) group, shabbat`,
+      bible stud(?:y|ie), worship, (?:small|large) group, shabbat, toastmaster`,
     ),
     hinting: words(
       `meeting, chapter, society, association, committee, spirituality, ministry, prayer, volunteer(?:ing)?,
@@ -68,12 +69,13 @@ export const CATEGORY_WORDS = {
       `academic, lecture, seminar, colloqui(?:um|a), symposi(?:um|a), conference, webinar, research, thesis, dissertation,
       exam(?:ination)?, finals, midterm, tutoring, study (?:night|session|table|hall|group|hour|abroad|skill), keynote,
       (?:day of|no) classe, registration, grade, deadline, advising, commencement, graduation, scholarship, financial aid,
-      fafsa, (?:grad|graduate|law|medical|dental) (?:school|program), transfer, admissions, info(?:rmation)? session,
-      hackathon`,
+      fafsa, (?:grad|graduate|law|medical|dental) (?:school|program), transfer, admission, admitted,
+      info(?:rmation)? session, hackathon`,
     ),
     hinting: words(
       `workshop, training, talk, panel, speaker, forum, discussion, conversation, debate, class(?:es)?, course, semester, major,
-      (?:thoughtful)?learning, education(?:al)?, teaching, faculty, professor, science, study, writing, office hour, mba, ai`,
+      (?:thoughtful)?learning, education(?:al)?, teaching, faculty, professor, science, study, writing, office hour,
+      mba, ai, open house`,
     ),
   },
   arts_music: {
@@ -97,7 +99,7 @@ export const CATEGORY_WORDS = {
     ),
     hinting: words(
       `social, celebrat(?:e|ion|ing), festival, fest, reception, student life, cultural, meet-?up, game, fun, friend, pop.up,
-      breakfast, brunch, dinner, banquet, coffee, market`,
+      breakfast, brunch, dinner, banquet, coffee, market, fair, giveaway`,
     ),
   },
 };

@@ -7,7 +7,7 @@ const TREATS = `snack, refreshment, pizza, (?:sweet |tasty |a )treat, treats, (?
 // Things that it may just as well study, sell or name a time of day by.
 const MEALS = `food, meal, breakfast, brunch, lunch(?:es|eon)?, dinner, supper, iftar, feast, buffet, bbq, barbecue, cookout,
   cake, pie, candy, chocolate, cereal, fruit, soup, chili, pasta, ramen, sushi, dumpling, dim sum, burger, hot dog, wings,
-  chips, cuisine, coffee, chai`;
+  nugget, chips, cuisine, coffee, chai`;
 
 const FOOD = wordsSource(`${TREATS}, ${MEALS}`);
 const ANY_FOOD = new RegExp(FOOD);
@@ -26,12 +26,17 @@ const SAID_FREE = [
   new RegExp(`\\b(?:free|complimentary)(?: [\\w'&-]+,?){0,3}? ${FOOD}(?<!\\b(?:on|about|of|for|in|at) (?:\\w+ )?\\w+)`),
   near(FOOD, 20, wordsSource("(?:is|are|be|for) free, on us, on the house, at no (?:cost|charge), free of charge")),
 ];
-const OFFERED = [
-  near(FOOD, 60, wordsSource("provided, served, included, available, offered, catered, supplied, (?:to|will) follow")),
+const PROVIDED = near(
+  FOOD,
+  60,
+  wordsSource("provided, served, included, available, offered, catered, supplied, (?:to|will) follow"),
+);
+const INVITED = [
   near(
     wordsSource(
       `enjoy(?:ing)?, provid(?:e|ing), serving, grab, catered, indulge, munch(?:ing)?, there(?: will|'ll) be,
-      we(?: will|'ll) (?:also )?(?:have|be having|serve|offer|bring), (?:come|to|and) eat, eating some`,
+      we(?: will|'ll) (?:also )?(?:have|be having|serve|offer|bring), (?:come|to|and) eat, eating some,
+      will (?:get|receive), giveaway, (?:handing|giving) (?:out|away)`,
     ),
     40,
     FOOD,
@@ -51,11 +56,11 @@ const DENIED = new RegExp(
 const PAID =
   /\$ ?[1-9]|\b(?:purchase|for sale|sell|selling|sold|buy|concessions?|pre-?order|own expense|on your own)\b/;
 const BROUGHT_OR_DISCUSSED = words(
-  "bring(?:ing)? (?:your|a|an|some|their)(?! friend| appetite), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|chemistry|economics|future) of, about \\w+",
+  "bring(?:ing)? (?:your|a|an|some|their)(?! friend| appetite), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|chemistry|economics|future) of, about \\w+, through",
 );
 // Food at such an event is part of what one pays for, unless it is called free.
 const PAID_EVENT =
-  /\b(?:bake|cookie|donut|doughnut|food|boba) sale|\b(?:dine.(?:to|and).donate|percentage night|proceeds)\b|\b(?:tickets?|cost|fee|admission|price|registration)\b[^.\n]{0,40}\$ ?[1-9]|\$\d+(?:\.\d\d)? ?(?:per|each|a person|for|at the door|\/)/;
+  /\b(?:bake|cookie|donut|doughnut|food|boba) sale|\b(?:dine.(?:to|and).donate|percentage night|proceeds|benefit (?:gala|dinner)|included (?:with|in) (?:\w+ )?(?:registration|ticket|admission|price))\b|\b(?:tickets?|cost|fee|admission|price|registration)\b[^.\n]{0,40}\$ ?[1-9]|\$\d+(?:\.\d\d)? ?(?:per|each|a person|for|at the door|\/)/;
 
 export const namesFood = (text) => ANY_FOOD.test(lowerCase(text));
 
@@ -65,7 +70,9 @@ export function offersFreeFood({ title, description, labels }) {
   const text = lowerCase(`${title}\n${description}`);
   if (!ANY_FOOD.test(text)) return false;
 
-  const paidEvent = PAID_EVENT.test(text) || /fundrais|potluck|\bsale\b/i.test(title);
+  const paidEvent = PAID_EVENT.test(text) || /fundrais|potluck|\bsale\b/i.test(`${title} ${labels}`);
+  // There one "enjoys lunch" on one's own meal plan.
+  const inDiningHall = /\bdining (?:hall|setting|location)/.test(text);
   return text
     .replace(NOT_AN_OFFER, "_")
     .split(/(?<![ap]\.m)[.!?]\s|\n/)
@@ -73,9 +80,9 @@ export function offersFreeFood({ title, description, labels }) {
       if (!ANY_FOOD.test(sentence) || DENIED.test(sentence)) return false;
       if (SAID_FREE.some((pattern) => pattern.test(sentence))) return !/\bwith (?:\w+ )?purchase/.test(sentence);
       if (paidEvent || PAID.test(sentence)) return false;
-      if (OFFERED[0].test(sentence)) return !/food truck/.test(sentence);
+      if (PROVIDED.test(sentence)) return !/food truck/.test(sentence);
       const upToFood = sentence.slice(0, sentence.search(ANY_FOOD) + 12).slice(-45);
-      if (BROUGHT_OR_DISCUSSED.test(upToFood)) return false;
-      return ANY_TREAT.test(sentence) || OFFERED.some((pattern) => pattern.test(sentence));
+      if (inDiningHall || BROUGHT_OR_DISCUSSED.test(upToFood)) return false;
+      return ANY_TREAT.test(sentence) || INVITED.some((pattern) => pattern.test(sentence));
     });
 }
