@@ -2,13 +2,12 @@
 export class FeedError extends Error {
   /**
    * @param {string} message
-   * @param {{cause?: unknown, status?: number, retryAfterMs?: number}} [details]
-   *   `status` is the source's HTTP status, and `retryAfterMs` how long it asked to be left alone.
+   * @param {{cause?: unknown, status?: number, retryAfterMs?: number, unreachable?: boolean}} [details]
+   *   `status` is the source's HTTP status, `retryAfterMs` how long it asked to be left alone, and `unreachable` that
+   *   it gave no answer at all.
    */
-  constructor(message, { cause, status, retryAfterMs } = {}) {
+  constructor(message, { cause, status, retryAfterMs, unreachable } = {}) {
     super(message, { cause });
-    this.name = "FeedError";
-    this.status = status;
-    this.retryAfterMs = retryAfterMs;
+    Object.assign(this, { name: "FeedError", status, retryAfterMs, unreachable });
   }
 }

@@ -70,10 +70,11 @@ async function request(url, { headers, signal, timeoutMs }) {
   } catch (error) {
     signal?.throwIfAborted();
     // Only the host is named and the cause is left out: addresses and headers can hold the source's secret key.
-    if (deadline.aborted) throw new FeedError(`${url.host} did not finish answering within ${timeoutMs / 1000} s.`);
+    if (deadline.aborted)
+      throw new FeedError(`${url.host} did not finish answering within ${timeoutMs / 1000} s.`, { unreachable: true });
     if (error.message.includes("maxContentLength")) throw tooLarge();
     if (error.response) throw new FeedError(`The answer from ${url.host} was cut short.`);
-    throw new FeedError(`Cannot reach ${url.host} (${error.code ?? error.message}).`);
+    throw new FeedError(`Cannot reach ${url.host} (${error.code ?? error.message}).`, { unreachable: true });
   }
 }
 

@@ -19,9 +19,13 @@ export function recordSources(db, sources) {
     ON CONFLICT (name) DO UPDATE SET fingerprint = excluded.fingerprint`);
 }
 
+const moderatorExists = sql`EXISTS (SELECT FROM users WHERE role = 'moderator' AND NOT banned)`;
+
+export const hasModerator = async (db) => (await db.row(sql`SELECT ${moderatorExists} AS found`)).found;
+
 /** Resolves to 1 unless moderators have been told since the source's last good run. */
 export const claimAlert = (db, name, succeededAt) =>
   db.run(sql`
     UPDATE import_sources SET alerted_at = now()
     WHERE name = ${name} AND (alerted_at IS NULL OR alerted_at < ${succeededAt})
-      AND EXISTS (SELECT FROM users WHERE role = 'moderator' AND NOT banned)`);
+      AND ${moderatorExists}`);

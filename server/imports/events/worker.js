@@ -35,6 +35,5 @@ try {
   parentPort.postMessage({ done: { ...rest, copies } });
 } catch (error) {
   if (!(error instanceof FeedError)) throw error;
-  const { message, status, retryAfterMs } = error;
-  parentPort.postMessage({ refusal: { message, status, retryAfterMs } });
+  parentPort.postMessage({ refusal: { ...error, message: error.message } });
 }

@@ -1,0 +1,60 @@
+import { relative, resolve } from "node:path";
+import { isWebAddress } from "../addresses.js";
+import { FeedError } from "../FeedError.js";
+import { countItems, listItems } from "../listing.js";
+import { listSources } from "../sources.js";
+import { guessEventSource, guessHall } from "./guessSource.js";
+
+const PREVIEW_LINES = 5;
+const USUAL_NAMES = {
+  campus: { id: "calendar", name: "Campus calendar" },
+  athletics: { id: "athletics", name: "Athletics" },
+  dining: { id: "dining-hall", name: "Dining hall" },
+};
+
+/**
+ * Tells a feed's format, prints a preview, and adds it to draft settings that will be saved in `folder`.
+ * `purpose` is "events", "athletics" or "dining". Throws a FeedError if no feed is found.
+ */
+export async function addSource(draft, { purpose, address, folder }) {
+  const key = purpose === "dining" ? "diningHalls" : "eventSources";
+  const { certain, candidates } = purpose === "dining" ? guessHall(address) : guessEventSource(address);
+  const typed = candidates.map((entry) => (purpose === "athletics" ? { ...entry, type: purpose } : entry));
+  console.log(`Looking at ${address} ...`);
+  const { entry, error } = await firstThatReads(typed, (candidate) => ({
+    campus: draft.campus,
+    folder: ".",
+    [key]: [candidate],
+  }));
+
+  if (error && !certain) throw new FeedError(`Found no feed at ${address}. ${error.message}`);
+  if (error) console.log(`  Kept as ${entry.format}, though it cannot be read now. ${error.message}`);
+  const url = isWebAddress(entry.url) ? entry.url : relative(folder, resolve(entry.url));
+  draft[key].push(withOwnId({ ...USUAL_NAMES[entry.type ?? purpose], ...entry, url }, draft[key]));
+}
+
+async function firstThatReads(candidates, settingsWith) {
+  let firstError;
+  for (const entry of candidates) {
+    const settings = settingsWith(entry);
+    const [{ kind, sample }] = listSources(settings);
+    try {
+      const { items, warnings } = await sample();
+      console.log(`  Format ${entry.format}, ${countItems(kind, items)} coming up.`);
+      const lines = listItems(kind, items.slice(0, PREVIEW_LINES), settings.campus.timeZone);
+      for (const line of [...lines, ...warnings]) console.log(`    ${line}`);
+      return { entry };
+    } catch (error) {
+      if (!(error instanceof FeedError)) throw error;
+      firstError ??= error;
+      // A site that is down, or that asks to be left alone, is not asked at other paths.
+      if (error.unreachable || [403, 429].includes(error.status)) break;
+    }
+  }
+  return { entry: candidates[0], error: firstError };
+}
+
+function withOwnId(entry, others) {
+  const taken = others.filter(({ id }) => id === entry.id || id.startsWith(`${entry.id}-`)).length;
+  return taken === 0 ? entry : { ...entry, id: `${entry.id}-${taken + 1}`, name: `${entry.name} ${taken + 1}` };
+}
