@@ -1,10 +1,10 @@
+import { offersFreeFood } from "../../../domain/freeFood.js";
 import { pictureType } from "../../../domain/pictures.js";
 import { searchWords } from "../../../domain/search.js";
 import { HOUR } from "../../../domain/time.js";
 import { plainLine, plainText } from "../plainText.js";
 import { digest } from "./collections.js";
 import { categoryOf } from "./meaning/category.js";
-import { offersFreeFood } from "./meaning/freeFood.js";
 import { awayTest, isListedAsAway } from "./meaning/games.js";
 import { readTitle } from "./meaning/title.js";
 

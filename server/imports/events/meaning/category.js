@@ -1,7 +1,7 @@
 import { EVENT_CATEGORY_LABELS } from "../../../../domain/categories.js";
+import { namesFood } from "../../../../domain/freeFood.js";
+import { lowerCase } from "../../../../domain/wordPatterns.js";
 import { CATEGORY_WORDS, MISLEADING } from "./categoryWords.js";
-import { namesFood } from "./freeFood.js";
-import { lowerCase } from "./words.js";
 
 const OPENING_LENGTH = 400;
 

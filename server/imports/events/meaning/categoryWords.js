@@ -1,4 +1,4 @@
-import { words } from "./words.js";
+import { words } from "../../../../domain/wordPatterns.js";
 
 const LETTER =
   "(?:alpha|beta|gamma|delta|epsilon|zeta|eta|theta|iota|kappa|lambda|mu|nu|xi|omicron|pi|rho|sigma|tau|upsilon|phi|chi|psi|omega)";

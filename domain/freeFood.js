@@ -1,4 +1,4 @@
-import { lowerCase, words, wordsSource } from "./words.js";
+import { lowerCase, words, wordsSource } from "./wordPatterns.js";
 
 // Things that an announcement hardly ever names unless it is handing them out.
 const TREATS = `snack, refreshment, pizza, (?:sweet |tasty |a )treat, treats, (?:light|small) bite, appetizer, hors d'oeuvre,
@@ -65,7 +65,7 @@ const PAID_EVENT =
 export const namesFood = (text) => ANY_FOOD.test(lowerCase(text));
 
 /** Whether an event offers something to eat for nothing, judged by its labels and then sentence by sentence. */
-export function offersFreeFood({ title, description, labels }) {
+export function offersFreeFood({ title, description = "", labels = [] }) {
   if (labels.some((label) => /^free[ _-]?food$|^food provided$/i.test(label))) return true;
   const text = lowerCase(`${title}\n${description}`);
   if (!ANY_FOOD.test(text)) return false;
