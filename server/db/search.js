@@ -10,12 +10,14 @@ const toTsQuery = (terms) =>
 
 /**
  * Runs `find(condition)` for what was typed, and again forgivingly if it gives no rows.
- * `column` is an SQL fragment such as sql`events.search`.
+ * `column` is an SQL fragment such as sql`events.search`. `narrow(terms)` may drop spellings
+ * that occur nowhere, or give null where the attempt cannot match.
  */
-export async function searchRows(column, typed, find) {
+export async function searchRows(column, typed, find, narrow = (terms) => terms) {
   if (!typed) return find(sql`true`);
-  for (const terms of searchAttempts(typed)) {
-    const rows = await find(sql`${column} @@ ${toTsQuery(terms)}::tsquery`);
+  for (const attempt of searchAttempts(typed)) {
+    const terms = await narrow(attempt);
+    const rows = terms ? await find(sql`${column} @@ ${toTsQuery(terms)}::tsquery`) : [];
     if (rows.length > 0) return rows;
   }
   return [];
