@@ -1,0 +1,58 @@
+import { View } from "react-native";
+import { Banner, Group, Row, Screen } from "../../../components";
+import { refreshUser, useUser } from "../../../session";
+import { navigate } from "../../../utils/navigation";
+import { useRefresh } from "../../../utils/useRefresh";
+import { writeToTeam } from "../writeToTeam";
+import AccountGroup from "./AccountGroup";
+import ActivityGroup from "./ActivityGroup";
+import Identity from "./Identity";
+import SignOutGroup from "./SignOutGroup";
+import useStyles from "./styles";
+
+export default function Profile() {
+  const styles = useStyles();
+  const user = useUser();
+  const status = useRefresh(refreshUser);
+
+  return (
+    <Screen title="Profile" status={status}>
+      <Identity user={user} />
+      {user?.banned && (
+        <Banner
+          tone="warning"
+          title="Your account is suspended"
+          message="You can still browse, but not post, sell or message."
+          action={{ label: "Contact us", onPress: writeToTeam }}
+        />
+      )}
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          {user?.role === "moderator" && !user.banned && (
+            <Group>
+              <Row
+                icon="shield-checkmark-outline"
+                title="Moderation"
+                subtitle="Events, reports and announcements"
+                onPress={() => navigate("Moderation")}
+              />
+            </Group>
+          )}
+          <ActivityGroup />
+        </View>
+        <View style={styles.column}>
+          {user && <AccountGroup user={user} />}
+          <Group>
+            <Row
+              icon="information-circle-outline"
+              title="About"
+              subtitle="Community rules, privacy and contact"
+              onPress={() => navigate("About")}
+            />
+          </Group>
+          {user && <SignOutGroup />}
+        </View>
+      </View>
+    </Screen>
+  );
+}
