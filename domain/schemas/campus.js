@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { line, webAddress } from "./fields.js";
+import { instant, line, paragraph, webAddress } from "./fields.js";
 
 const PHONE_NUMBER = /^\+?[\s().-]*(\d[\s().-]*){3,15}$/;
 
@@ -13,3 +13,11 @@ export const campusLinkSchema = z
     path: ["value"],
     error: "Use a phone number such as (555) 555-0100, or a web address that starts with https://.",
   });
+
+export const ANNOUNCEMENT_LIMITS = { title: { min: 3, max: 80 }, body: { min: 1, max: 2000 } };
+
+export const announcementSchema = z.object({
+  title: line("Title", ANNOUNCEMENT_LIMITS.title),
+  body: paragraph("Message", ANNOUNCEMENT_LIMITS.body),
+  expiresAt: instant.nullable().default(null),
+});
