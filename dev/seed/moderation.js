@@ -1,1 +1,54 @@
-export async function seedModeration() {}
+import { addDays, campusDate, campusInstant } from "../../domain/time.js";
+
+const ANNOUNCEMENTS = [
+  {
+    title: "Welcome to Belltower",
+    body: "Belltower is made and run by students. Hosting something? Send it in from the Events tab, and a moderator will review it.",
+  },
+  {
+    title: "Library open late this week",
+    body: "The main library stays open until 2 AM through Sunday. Bring your student card after 10 PM; the night shuttle leaves from the front steps every 20 minutes.",
+  },
+];
+
+const APPROVED_EVENT = {
+  title: "Dumpling night in Alder Hall",
+  description: "We fold, you eat. Pork, cabbage and tofu fillings, all free. No experience needed.",
+  category: "free_food",
+  location: "Alder Hall kitchen",
+};
+
+const PENDING_EVENT = {
+  title: "Bike repair afternoon",
+  description: "Bring a flat tire or a squeaky brake and we will fix it together. Tools and patches provided.",
+  category: "clubs",
+  location: "Racks behind the Student Union",
+};
+
+async function post(account, path, content) {
+  const { status, body } = await account.post(path, content);
+  if (status >= 400) throw new Error(`POST ${path} was refused. ${body.error.message}`);
+  return body;
+}
+
+export async function seedModeration({ student, seller, moderator }, listings) {
+  const { timeZone } = (await student.get("/campus")).body;
+  const inDays = (days, clock) => campusInstant(addDays(campusDate(Date.now(), timeZone), days), clock, timeZone);
+
+  for (const announcement of ANNOUNCEMENTS) await post(moderator, "/moderation/announcements", announcement);
+
+  const approved = await post(seller, "/events", {
+    ...APPROVED_EVENT,
+    start: inDays(1, "18:30"),
+    end: inDays(1, "20:30"),
+  });
+  await post(moderator, `/moderation/events/${approved.id}/approve`);
+  await post(student, "/events", { ...PENDING_EVENT, start: inDays(4, "14:00"), end: inDays(4, "17:00") });
+
+  await post(student, "/reports", {
+    targetType: "listing",
+    targetId: listings.find(({ category, sellerId }) => category === "tickets" && sellerId !== student.id).id,
+    reason: "scam",
+    note: "Asked me to pay up front and would not meet on campus.",
+  });
+}

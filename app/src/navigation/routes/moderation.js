@@ -1,3 +1,6 @@
+import { useBlockUpdates } from "../../screens/moderation/store";
+
 export default {
   screens: [],
+  useStartUp: useBlockUpdates,
 };
