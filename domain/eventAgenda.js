@@ -1,6 +1,6 @@
 // Arranges events, given in order of start, for Home, the list and the calendar.
-import { eventDays, hasEnded, hasStarted, isLive, isTimed } from "./events.js";
-import { addDays, campusDate, campusMidnight, daysBetween } from "./time.js";
+import { byStart, eventDays, hasEnded, isLive, isTimed } from "./events.js";
+import { addDays, daysBetween } from "./time.js";
 
 const LONG_RUN_DAYS = 4;
 // A play's week of performances is news each night. A month of gallery hours, or a week of all-day notices, is not.
@@ -80,28 +80,22 @@ export function busyDates(entries, from, to) {
 }
 
 const COMING_UP_COUNT = 4;
+const COMING_UP_CANDIDATES = 100;
 
-/** What Home shows. `comingUp` looks past today, for when little of it is left. */
-export function todayAtAGlance(events, now, timeZone) {
-  const midnight = campusMidnight(addDays(campusDate(now, timeZone), 1), timeZone);
-  const firstLater = events.findIndex((event) => !hasStarted(event, midnight - 1));
-  const later = firstLater < 0 ? [] : events.slice(firstLater);
-  const current = events.slice(0, events.length - later.length).filter((event) => !hasEnded(event, now));
-  const live = current.filter((event) => isLive(event, now));
+const routineLast = (entries) => [...entries].sort((one, other) => one.routine - other.routine);
+const eventsOf = (entries) => entries.map(({ event }) => event);
 
-  const comingUp = [];
-  const shownSeries = new Set(current.map(seriesOf));
-  for (const event of later) {
-    if (comingUp.length === COMING_UP_COUNT) break;
-    if (!shownSeries.has(seriesOf(event))) comingUp.push(event);
-    shownSeries.add(seriesOf(event));
-  }
+/** The events that Home shows. `comingUp` looks past today, for when little of it is left. */
+export function todayAtAGlance(entries, now, today) {
+  const current = entriesOn(entries, today).filter(({ event }) => !hasEnded(event, now));
+  // Latest first: what has just begun is what one can still join.
+  const live = routineLast(current.filter(({ event }) => isLive(event, now)).reverse());
+  const later = entries.filter(({ first }) => first > today).slice(0, COMING_UP_CANDIDATES);
 
   return {
-    // What has just begun is what one can still join.
-    live: live.filter(isTimed).reverse(),
-    ongoing: live.filter((event) => !isTimed(event)).reverse(),
-    restOfToday: current.filter((event) => !isLive(event, now)).sort((one, other) => one.timeTba - other.timeTba),
-    comingUp,
+    live: eventsOf(live.filter(({ timed }) => timed)),
+    ongoing: eventsOf(live.filter(({ timed }) => !timed)),
+    restOfToday: eventsOf(routineLast(timedFirst(current.filter(({ event }) => !isLive(event, now))))),
+    comingUp: eventsOf(routineLast(firstOfEachSeries(later)).slice(0, COMING_UP_COUNT)).sort(byStart),
   };
 }

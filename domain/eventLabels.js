@@ -1,7 +1,7 @@
 import { eventDays, hasClockTime, hasStarted, isLive, isTimed } from "./events.js";
 import { campusDate, formatDate, formatDay, formatTime, HOUR, MINUTE, toMillis } from "./time.js";
 
-// A source that gives no end gets an assumed one, which is never shown.
+// A party that runs past midnight belongs to its evening.
 function shownDays(event, timeZone) {
   const { first, last } = eventDays(event, timeZone);
   return { first, last: isTimed(event) ? first : last };
@@ -9,6 +9,7 @@ function shownDays(event, timeZone) {
 
 function clockRange(event, timeZone) {
   const start = formatTime(event.start, timeZone);
+  // An event whose source gave no end has an assumed one, which is never shown.
   if (!event.endKnown) return start;
   const end = formatTime(event.end, timeZone);
   const sameHalfOfDay = start.slice(-2) === end.slice(-2) && toMillis(event.end) - toMillis(event.start) < 12 * HOUR;

@@ -42,7 +42,7 @@ test("Home leads with timed events, keeps long ones in the strip and a game with
     event("fair again", "01-08", "01-09", { allDay: true, seriesKey: "fair" }),
     event("midnight run", "01-08 00:00", "01-08 01:00"),
   ];
-  const { live, ongoing, restOfToday, comingUp } = todayAtAGlance(events, at("01-07 13:00"), ZONE);
+  const { live, ongoing, restOfToday, comingUp } = todayAtAGlance(toEntries(events, ZONE), at("01-07 13:00"), THURSDAY);
   assert.deepEqual([live, ongoing, restOfToday, comingUp].map(ids), [
     ["talk"],
     ["fair", "exhibition"],

@@ -2,6 +2,7 @@ import * as z from "zod";
 import { MAX_PENDING_SUBMISSIONS } from "../../../domain/events.js";
 import { submissionSchema } from "../../../domain/schemas/events.js";
 import { id, instant } from "../../../domain/schemas/fields.js";
+import { createWordFilter } from "../../access/blockedWords.js";
 import { pageQuery, toPage } from "../../http/paging.js";
 import { conflict, forbidden, notFound } from "../../http/refusals.js";
 import { attachPhotos } from "../../media/queries.js";
@@ -35,33 +36,39 @@ async function withdraw(db, viewer, eventId) {
   throw conflict("already_reviewed", "This event has already been reviewed, so it can’t be withdrawn.");
 }
 
-export const submissionRoutes = ({ db }) => [
-  {
-    method: "POST",
-    path: "/events",
-    summary: `Submits an event for review. At most ${MAX_PENDING_SUBMISSIONS} of yours can wait at a time`,
-    access: "account",
-    rateLimit: { count: 100, seconds: 3600 },
-    status: 201,
-    body: submissionSchema,
-    handle: ({ viewer, body }) => db.transaction((tx) => submit(tx, viewer, body)),
-  },
-  {
-    method: "DELETE",
-    path: "/events/:id",
-    summary: "Withdraws a submission of yours that is still pending",
-    access: "account",
-    params: z.object({ id }),
-    handle: ({ viewer, params }) => withdraw(db, viewer, params.id),
-  },
-  {
-    method: "GET",
-    path: "/me/submissions",
-    summary: "Your submitted events with their status, newest first",
-    access: "account",
-    query: z.object(pageQuery([instant, id])),
-    async handle({ viewer, query }) {
-      return toPage(await listSubmissions(db, viewer.id, query), query.limit, (event) => [event.createdAt, event.id]);
+export function submissionRoutes({ db, settings }) {
+  const refuseBlockedWords = createWordFilter(settings.blockedWords);
+  return [
+    {
+      method: "POST",
+      path: "/events",
+      summary: `Submits an event for review. At most ${MAX_PENDING_SUBMISSIONS} of yours can wait at a time`,
+      access: "account",
+      rateLimit: { count: 100, seconds: 3600 },
+      status: 201,
+      body: submissionSchema,
+      handle({ viewer, body }) {
+        refuseBlockedWords({ title: body.title, description: body.description, location: body.location });
+        return db.transaction((tx) => submit(tx, viewer, body));
+      },
     },
-  },
-];
+    {
+      method: "DELETE",
+      path: "/events/:id",
+      summary: "Withdraws a submission of yours that is still pending",
+      access: "account",
+      params: z.object({ id }),
+      handle: ({ viewer, params }) => withdraw(db, viewer, params.id),
+    },
+    {
+      method: "GET",
+      path: "/me/submissions",
+      summary: "Your submitted events with their status, newest first",
+      access: "account",
+      query: z.object(pageQuery([instant, id])),
+      async handle({ viewer, query }) {
+        return toPage(await listSubmissions(db, viewer.id, query), query.limit, (event) => [event.createdAt, event.id]);
+      },
+    },
+  ];
+}

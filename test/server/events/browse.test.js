@@ -5,8 +5,10 @@ import { join } from "node:path";
 import { after, beforeEach, test } from "node:test";
 import sharp from "sharp";
 import { PICTURE_TYPES } from "../../../domain/categories.js";
+import { campusMidnight, HOUR } from "../../../domain/time.js";
 import { sql } from "../../../server/db/index.js";
 import { eventPreviews } from "../../../server/events/previews.js";
+import { TEST_CAMPUS } from "../../support/campus.js";
 import { addEvent, inHours } from "../../support/events.js";
 import { startTestServer } from "../../support/server.js";
 
@@ -69,18 +71,24 @@ test("pages give every event once, even when they start together", async () => {
 });
 
 test("months hold every upcoming event once, and only a changed month gets a new version", async () => {
-  await addEvent(db, { title: "Exhibition", start: inHours(-24 * 70), end: "2090-03-01T00:00Z" });
-  await addEvent(db, { title: "January night", start: "2090-02-01T04:00Z" });
-  const changing = await addEvent(db, { title: "February", start: "2090-02-01T05:00Z" });
+  const monthBegins = campusMidnight(`${inHours(24 * 100).slice(0, 7)}-01`, TEST_CAMPUS.timeZone);
+  await addEvent(db, { title: "Exhibition", start: inHours(-24 * 70), end: inHours(24 * 200) });
+  await addEvent(db, { title: "Last night", start: new Date(monthBegins - HOUR) });
+  const changing = await addEvent(db, { title: "First day", start: monthBegins });
+  await addEvent(db, { title: "Far off", start: "2090-01-01T12:00Z" });
+  await addEvent(db, { title: "Further", start: "9999-01-01T12:00Z" });
 
   const before = (await guest.get("/events/months")).body.items;
   const contents = await Promise.all(before.map(({ month }) => titles(`/events/months/${month}`)));
-  assert.deepEqual(contents, [["Exhibition"], ["January night"], ["February"]]);
+  assert.deepEqual(contents, [["Exhibition"], ["Last night"], ["First day"], ["Far off", "Further"]]);
+  assert.equal((await guest.get(`/events/months/${before[2].month}`)).body.version, before[2].version);
 
   await db.run(sql`UPDATE events SET category = 'career' WHERE id = ${changing}`);
-  const [, january, february] = (await guest.get("/events/months")).body.items;
-  assert.deepEqual(january, before[1]);
-  assert.notEqual(february.version, before[2].version);
+  const now = (await guest.get("/events/months")).body.items;
+  assert.deepEqual(
+    now.map(({ version }, index) => version === before[index].version),
+    [true, true, false, true],
+  );
 });
 
 test("a block hides that student's events from the blocker alone, and no imported ones", async () => {
@@ -94,7 +102,8 @@ test("a block hides that student's events from the blocker alone, and no importe
   });
   await db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${reader.id}, ${author.id})`);
 
-  for (const path of ["/events", "/events/months/2090-05"]) {
+  const [{ month }] = (await guest.get("/events/months")).body.items;
+  for (const path of ["/events", `/events/months/${month}`]) {
     assert.deepEqual(await titles(path), ["Imported", "Party"]);
     assert.deepEqual(await titles(path, reader), ["Imported"]);
   }
