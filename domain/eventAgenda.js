@@ -90,12 +90,13 @@ export function todayAtAGlance(entries, now, today) {
   const current = entriesOn(entries, today).filter(({ event }) => !hasEnded(event, now));
   // Latest first: what has just begun is what one can still join.
   const live = routineLast(current.filter(({ event }) => isLive(event, now)).reverse());
-  const later = entries.filter(({ first }) => first > today).slice(0, COMING_UP_CANDIDATES);
+  const isLater = ({ first }) => first > today;
+  const fresh = firstOfEachSeries([...current, ...entries.filter(isLater).slice(0, COMING_UP_CANDIDATES)]);
 
   return {
     live: eventsOf(live.filter(({ timed }) => timed)),
     ongoing: eventsOf(live.filter(({ timed }) => !timed)),
     restOfToday: eventsOf(routineLast(timedFirst(current.filter(({ event }) => !isLive(event, now))))),
-    comingUp: eventsOf(routineLast(firstOfEachSeries(later)).slice(0, COMING_UP_COUNT)).sort(byStart),
+    comingUp: eventsOf(routineLast(fresh.filter(isLater)).slice(0, COMING_UP_COUNT)).sort(byStart),
   };
 }
