@@ -16,6 +16,7 @@ import { diningRoutes } from "./dining/routes.js";
 import { eventJobs } from "./events/jobs.js";
 import { eventPreviews } from "./events/previews.js";
 import { eventRoutes } from "./events/routes.js";
+import { appLinks } from "./http/appLinks.js";
 import { everyRequest } from "./http/everyRequest.js";
 import { answerFailures } from "./http/failures.js";
 import { healthRoutes } from "./http/health.js";
@@ -73,6 +74,7 @@ function createApp(context) {
   mountRoutes(app, allRoutes(context), createAdmit(context));
   app.get(/^\/(app)?$/, (request, response) => response.redirect("/app/"));
   app.use("/app", webApp(context, allPreviews(context)));
+  app.use("/.well-known", appLinks(context));
   app.use((request, response, next) => next(notFound()));
   return app.use(answerFailures(context.log));
 }

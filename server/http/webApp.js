@@ -31,6 +31,12 @@ const pageHeaders = helmet({
   },
 });
 
+function setHeaders(response, file) {
+  response.setHeader("Cache-Control", HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "no-cache");
+  // The service worker also covers the bare address, so that it too reopens offline.
+  response.setHeader("Service-Worker-Allowed", "/");
+}
+
 function withPreview(page, { title, description, imageUrl }, address) {
   const properties = { site_name: "Belltower", title, description, url: address, image: new URL(imageUrl, address) };
   const tags = Object.entries(properties).map(
@@ -55,8 +61,6 @@ export function webApp({ settings }, previews) {
 
   const page = readFileSync(indexFile, "utf8");
   const sendPage = (response, html) => response.set("Cache-Control", "no-cache").send(html);
-  const setHeaders = (response, file) =>
-    response.setHeader("Cache-Control", HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "no-cache");
 
   router.use(pageHeaders);
   router.use(serveCompressed(WEB_ROOT, { enableBrotli: true, orderPreference: ["br"], serveStatic: { setHeaders } }));
