@@ -38,6 +38,13 @@ const LOOKALIKES =
 
 export const MAY_CONTAIN = "May contain";
 
+/** "peanuts, milk or sesame". */
+export const listAllergens = (ids) =>
+  ALLERGENS.filter(({ id }) => ids.includes(id))
+    .map(({ label }) => label.toLowerCase())
+    .join(", ")
+    .replace(/, ([^,]+)$/, " or $1");
+
 /** Whether dining lists this allergen for the dish, "may contain" included. */
 export const listsAllergen = (dish, id) => labelsFor(dish, allergenWithId(id)).length > 0;
 

@@ -20,6 +20,14 @@ export const NUTRIENTS = [
   { key: "vitaminCMg", label: "Vitamin C", unit: "mg", dailyValue: 90, minor: true },
 ];
 
+export const MACROS = [
+  { key: "proteinG", label: "Protein" },
+  { key: "carbsG", label: "Carbs" },
+  { key: "fatG", label: "Fat" },
+];
+
+export const UNKNOWN = "–";
+
 /** These four sit on the dish itself; every other amount is in its `nutrition`. */
 export const HEADLINE_KEYS = ["kcal", "proteinG", "carbsG", "fatG"];
 
@@ -29,11 +37,11 @@ export const hasKnownNumbers = (dish) => HEADLINE_KEYS.every((key) => Number.isF
 
 export const toOneDecimal = (amount) => Math.round(amount * 10) / 10;
 
-/** "12 g", "<1 g" for a trace that counts as 0, or null when the amount is unknown. */
+/** "12 g", "<1 g" for a trace that counts as 0, or a dash when the amount is unknown. */
 export function formatAmount(dish, key, unit) {
   const ceiling = dish.nutrition?.lessThan?.[key];
   const amount = amountOf(dish, key);
-  if (amount === null) return null;
+  if (amount === null) return UNKNOWN;
   return [ceiling ? `<${ceiling}` : toOneDecimal(amount), unit].join(" ").trim();
 }
 

@@ -1,9 +1,9 @@
 import { sql } from "../db/index.js";
 
-export const listMenuDays = (db, date) =>
-  db.rows(
-    sql`SELECT hall_id AS "hallId", closed, hours, revision FROM menu_days WHERE date = ${date} ORDER BY hall_id`,
-  );
+export const listMenuDays = (db, dates) =>
+  db.rows(sql`
+    SELECT date, hall_id AS "hallId", closed, hours, revision FROM menu_days
+    WHERE date = ANY (${dates}) ORDER BY date, hall_id`);
 
 export const listMenuItems = (db, date, hallIds) =>
   db.rows(sql`

@@ -3,15 +3,26 @@ import * as z from "zod";
 import { openingOn, weekdayName } from "../../domain/hallHours.js";
 import { MENU_DAYS } from "../../domain/meals.js";
 import { calendarDate } from "../../domain/schemas/fields.js";
-import { campusDate } from "../../domain/time.js";
+import { addDays, campusDate, campusMidnight } from "../../domain/time.js";
 import { PackedJson } from "../http/json.js";
 import { listMenuDays, listMenuItems } from "./queries.js";
 
-/** A hall on one date. Hours in the settings beat the feed's, and a day that they leave out is a closed day. */
-function hallOn(date, { id, name, hours }, fromFeed, timeZone) {
-  if (!hours) return { id, name, closed: fromFeed?.closed ?? false, hours: fromFeed?.hours ?? [] };
-  const openings = fromFeed?.closed ? [] : hours.filter(({ days }) => days.includes(weekdayName(date)));
-  return { id, name, closed: openings.length === 0, hours: openings.map((entry) => openingOn(date, entry, timeZone)) };
+/** Hours in the settings beat the feed's, and a day that they leave out is a closed day. */
+function hoursOn(date, hall, importedDays, timeZone) {
+  const fromFeed = importedDays.find((day) => day.hallId === hall.id && day.date === date);
+  if (!hall.hours) return { closed: fromFeed?.closed ?? false, hours: fromFeed?.hours ?? [] };
+  const openings = fromFeed?.closed ? [] : hall.hours.filter(({ days }) => days.includes(weekdayName(date)));
+  return { closed: openings.length === 0, hours: openings.map((entry) => openingOn(date, entry, timeZone)) };
+}
+
+function hallOn(date, hall, importedDays, timeZone) {
+  const dayBefore = hoursOn(addDays(date, -1), hall, importedDays, timeZone);
+  return {
+    id: hall.id,
+    name: hall.name,
+    ...hoursOn(date, hall, importedDays, timeZone),
+    overnightHours: dayBefore.hours.filter(({ end }) => new Date(end) > campusMidnight(date, timeZone)),
+  };
 }
 
 export function diningRoutes({ db, settings }) {
@@ -21,14 +32,11 @@ export function diningRoutes({ db, settings }) {
   const answers = new LRUCache({ max: 4 * MENU_DAYS });
 
   async function menuOn(date) {
-    const days = await listMenuDays(db, date);
+    const days = await listMenuDays(db, [addDays(date, -1), date]);
     const key = [date, ...days.map(({ revision }) => revision)].join();
     if (answers.has(key)) return answers.get(key);
 
-    const halls = settings.diningHalls.map((hall) => {
-      const fromFeed = days.find(({ hallId }) => hallId === hall.id);
-      return hallOn(date, hall, fromFeed, settings.campus.timeZone);
-    });
+    const halls = settings.diningHalls.map((hall) => hallOn(date, hall, days, settings.campus.timeZone));
     const answer = new PackedJson({ date, halls, items: await listMenuItems(db, date, hallIds), nextCursor: null });
     if (days.length > 0) answers.set(key, answer);
     return answer;

@@ -12,6 +12,7 @@ export { default as Input } from "./atoms/Input/Input";
 export { default as Picture } from "./atoms/Picture/Picture";
 export { default as Pill } from "./atoms/Pill/Pill";
 export { default as SearchField } from "./atoms/SearchField/SearchField";
+export { default as Slider } from "./atoms/Slider/Slider";
 export { default as Spinner } from "./atoms/Spinner/Spinner";
 export { default as Text } from "./atoms/Text/Text";
 export { default as Touchable } from "./atoms/Touchable/Touchable";

@@ -3,7 +3,6 @@ import { openingOn } from "../../../domain/hallHours.js";
 import { MENU_DAYS } from "../../../domain/meals.js";
 import { addDays, campusDate, datesFrom } from "../../../domain/time.js";
 import { deleteMenusBefore, hasMenuItems, replaceMenuDays } from "../../dining/queries.js";
-import { located } from "../addresses.js";
 import { FeedError } from "../FeedError.js";
 import { fetchMenus } from "./index.js";
 
@@ -11,7 +10,7 @@ import { fetchMenus } from "./index.js";
 export async function importHall({ db, settings }, hall, { signal } = {}) {
   const { timeZone } = settings.campus;
   const dates = datesFrom(campusDate(Date.now(), timeZone), MENU_DAYS);
-  const fetched = await fetchMenus(located(hall, settings), { dates, signal });
+  const fetched = await fetchMenus(hall, { dates, signal });
 
   const openDates = fetched.days.filter(({ closed }) => !closed).map(({ date }) => date);
   if (fetched.items.length === 0 && (await hasMenuItems(db, hall.id, openDates))) {

@@ -1,0 +1,20 @@
+import { defineStyles } from "../../../theme";
+
+export default defineStyles(({ card, gap, gutter, radius, scale }) => ({
+  content: { paddingTop: gap },
+  hallBar: { flexDirection: "row", alignItems: "center", gap },
+  hall: { flex: 1, justifyContent: "center", paddingLeft: scale(2) },
+  hallHeading: { flexDirection: "row", alignItems: "center", gap: scale(4) },
+  hallName: { flexShrink: 1 },
+
+  // The scroller reaches past its place on every side, or it would clip the cards' shadows.
+  dateScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter, marginVertical: -scale(8) },
+  dates: { flexGrow: 1, gap: scale(5), paddingHorizontal: gutter, paddingVertical: scale(8) },
+  date: { ...card, flexGrow: 1, alignItems: "center", paddingVertical: scale(6), paddingHorizontal: scale(3) },
+  selectedDate: { position: "absolute", inset: 0, borderRadius: radius },
+  weekday: { fontSize: scale(12) },
+  chips: { marginVertical: -scale(4) },
+
+  columns: { flexDirection: "row", gap },
+  column: { flex: 1, gap },
+}));

@@ -1,0 +1,47 @@
+import { useCallback, useMemo, useState } from "react";
+import { suggestPlate } from "../../../../../domain/plate";
+import { choose, useDiningChoices } from "../store";
+
+const PLATES_REMEMBERED = 30;
+
+const firstDraw = () => ({ seed: Math.random(), keptIds: [], except: [] });
+
+/** The plate for the chosen goal, diets and allergens, with the means to keep dishes and shuffle the rest. */
+export function usePlate(dishes) {
+  const { goal, diets, avoid } = useDiningChoices();
+  // The plate is worked out from the draw, so a menu that changes under the sheet never leaves an old dish on it.
+  const [draw, setDraw] = useState(firstDraw);
+  const [keptIds, setKeptIds] = useState([]);
+  const [isOnlyPlate, setIsOnlyPlate] = useState(false);
+
+  const plateFor = useCallback(
+    (wanted) => {
+      const keep = dishes.filter(({ id }) => wanted.keptIds.includes(id));
+      return suggestPlate(dishes, goal, { seed: wanted.seed, except: wanted.except, keep, diets, avoid });
+    },
+    [dishes, goal, diets, avoid],
+  );
+  const plate = useMemo(() => plateFor(draw), [plateFor, draw]);
+
+  function shuffle() {
+    const seen = [...draw.except, plate].slice(-PLATES_REMEMBERED);
+    // Once every plate has been seen, go round again.
+    const next = [seen, [plate]].map((except) => ({ seed: draw.seed + 1, keptIds, except })).find(plateFor);
+    if (next) setDraw(next);
+    setIsOnlyPlate(!next);
+  }
+
+  function toggleKept(id) {
+    setKeptIds(keptIds.includes(id) ? keptIds.filter((kept) => kept !== id) : [...keptIds, id]);
+    setIsOnlyPlate(false);
+  }
+
+  function chooseGoal(id) {
+    choose({ goal: id });
+    setDraw(firstDraw());
+    setKeptIds([]);
+    setIsOnlyPlate(false);
+  }
+
+  return { goal, plate, keptIds, isOnlyPlate, shuffle, toggleKept, chooseGoal };
+}

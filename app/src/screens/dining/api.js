@@ -1,0 +1,3 @@
+import { http } from "../../utils/http";
+
+export const fetchMenu = (date) => http.get("/menu", { params: { date } });

@@ -1,0 +1,150 @@
+import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { allergenWarning } from "../../../../domain/allergens";
+import { CALORIE_SCALE } from "../../../../domain/diets";
+import { dishKey } from "../../../../domain/dishParts";
+import { MENU_DAYS } from "../../../../domain/meals";
+import { mealNameOf, servingsByDish } from "../../../../domain/menu";
+import { PLATE_GOALS } from "../../../../domain/plateGoals";
+import { campusDate, datesFrom, MINUTE } from "../../../../domain/time";
+import { createPersistedStore } from "../../utils/storage";
+import { useNow } from "../../utils/useNow";
+import { useRefresh } from "../../utils/useRefresh";
+import { getTimeZone, useTimeZone } from "../campus/store";
+import { fetchMenu } from "./api";
+import { EMPTY_WEEK, isSavedWeek, packWeek, savedMenu } from "./savedWeek";
+
+const RECHECK_OTHER_DAYS_AFTER = 15 * MINUTE;
+const ANY_CALORIES = { min: CALORIE_SCALE.min, max: CALORIE_SCALE.max };
+
+/** What the student has chosen. None of it leaves the device: allergies are nobody else's business. */
+export const useDiningChoices = createPersistedStore(
+  "diningChoices",
+  () => ({ hallId: "", diets: [], calories: ANY_CALORIES, avoid: [], favorites: [], goal: PLATE_GOALS[0].id }),
+  {
+    device: ["hallId", "diets", "calories", "avoid", "favorites", "goal"],
+    checks: {
+      calories: ({ min, max }) => min < max,
+      favorites: (names) => names.every((name) => typeof name === "string"),
+      goal: (goal) => PLATE_GOALS.some(({ id }) => id === goal),
+    },
+  },
+);
+
+export const choose = (choices) => useDiningChoices.setState(choices);
+
+function toggle(field, value, keyOf = String) {
+  const chosen = useDiningChoices.getState()[field];
+  const others = chosen.filter((other) => keyOf(other) !== keyOf(value));
+  choose({ [field]: others.length < chosen.length ? others : [...chosen, value] });
+}
+
+export const toggleDiet = (id) => toggle("diets", id);
+export const toggleAllergen = (id) => toggle("avoid", id);
+export const toggleFavorite = (name) => toggle("favorites", name, dishKey);
+
+/** Allergens stay: one stray tap must not bring peanuts back. */
+export const clearFilters = () => choose({ diets: [], calories: ANY_CALORIES });
+
+export const useIsFavorite = (name) =>
+  useDiningChoices(({ favorites }) => favorites.some((favorite) => dishKey(favorite) === dishKey(name)));
+
+/** `saved` is the packed week on the device; `fetched` maps a date to `{menu, checkedAt}` since the app started. */
+const useMenuCache = createPersistedStore("menus", () => ({ saved: EMPTY_WEEK, fetched: new Map() }), {
+  device: ["saved"],
+  checks: { saved: isSavedWeek },
+});
+
+// When the device's saved data is cleared, the copies in memory go with it.
+useMenuCache.subscribe(({ saved }, before) => {
+  if (saved === EMPTY_WEEK && before.saved !== EMPTY_WEEK) useMenuCache.setState({ fetched: new Map() });
+});
+
+const menuIn = ({ fetched, saved }, date) => fetched.get(date)?.menu ?? savedMenu(saved, date);
+
+const weekFrom = (today) => datesFrom(today, MENU_DAYS);
+const thisWeek = () => weekFrom(campusDate(Date.now(), getTimeZone()));
+
+export const useToday = () => campusDate(useNow(), useTimeZone());
+
+/** `{date, halls, items}` for a campus date, or undefined until it has been loaded once. */
+export const useMenu = (date) => useMenuCache((cache) => menuIn(cache, date));
+
+/** The week's `servings` by dish key, and `hallName(id)`. */
+export function useWeek(today) {
+  const menus = useMenuCache(useShallow((cache) => weekFrom(today).flatMap((date) => menuIn(cache, date) ?? [])));
+  return useMemo(
+    () => ({
+      servings: servingsByDish(menus.flatMap(({ items }) => items)),
+      hallName: (id) => hallNameIn(menus, id),
+    }),
+    [menus],
+  );
+}
+
+const hallNameIn = (menus, hallId) => menus.flatMap(({ halls }) => halls).find(({ id }) => id === hallId)?.name;
+
+// A hall's dishes change only by an import, which stamps them all.
+const versionOf = ({ halls, items }) =>
+  JSON.stringify([halls, items.length, [...new Set(items.map(({ fetchedAt }) => fetchedAt))]]);
+
+async function loadDays(dates) {
+  const outcomes = await Promise.allSettled(dates.map(fetchMenu));
+  const cache = useMenuCache.getState();
+  const next = { saved: cache.saved, fetched: new Map(cache.fetched) };
+  let changed = false;
+
+  for (const { value: menu } of outcomes.filter(({ value }) => value)) {
+    const known = menuIn(cache, menu.date);
+    const isSame = known && versionOf(known) === versionOf(menu);
+    next.fetched.set(menu.date, { menu: isSame ? known : menu, checkedAt: Date.now() });
+    changed ||= !isSame;
+  }
+  if (changed) next.saved = packWeek(thisWeek().flatMap((date) => menuIn(next, date) ?? []));
+  useMenuCache.setState(next);
+
+  const failure = outcomes.find(({ reason }) => reason);
+  if (failure) throw failure.reason;
+}
+
+export const refreshDay = (date) => loadDays([date]);
+
+export function refreshWeek() {
+  const { fetched } = useMenuCache.getState();
+  const isRecent = (date) => Date.now() - fetched.get(date)?.checkedAt < RECHECK_OTHER_DAYS_AFTER;
+  return loadDays(thisWeek().filter((date) => !isRecent(date)));
+}
+
+/** Loads the day on screen, and behind it the rest of the week, so that all of it is there offline. */
+export async function refreshDayThenWeek(date) {
+  await refreshDay(date);
+  // A day that fails here shows its failure when it is opened.
+  refreshWeek().catch(() => {});
+}
+
+/**
+ * The favorite dishes served on `today`, for Home: `{name, kcal, where, warning, params}`.
+ * `where` reads "Lunch · Commons", `warning` is set when it has an avoided allergen, and `params` open DishDetail.
+ */
+export function useFavoritesOn(today) {
+  const favorites = useDiningChoices((choices) => choices.favorites);
+  const avoid = useDiningChoices((choices) => choices.avoid);
+  const menu = useMenuCache((cache) => (favorites.length > 0 ? menuIn(cache, today) : undefined));
+  useRefresh(() => refreshDay(today), { key: today, enabled: favorites.length > 0 });
+
+  return useMemo(() => {
+    const keys = new Set(favorites.map(dishKey));
+    const served = servingsByDish(menu?.items.filter(({ name }) => keys.has(dishKey(name))) ?? []);
+    return [...served.values()].map((servings) => {
+      const [dish] = servings;
+      const meals = servings.filter(({ hallId }) => hallId === dish.hallId).map(mealNameOf);
+      return {
+        name: dish.name,
+        kcal: dish.kcal,
+        where: `${meals.join(", ")} · ${hallNameIn([menu], dish.hallId)}`,
+        warning: allergenWarning(dish, avoid),
+        params: { date: dish.date, id: dish.id },
+      };
+    });
+  }, [avoid, favorites, menu]);
+}
