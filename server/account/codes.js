@@ -2,9 +2,9 @@ import { randomInt, randomUUID } from "node:crypto";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { CODE_LENGTH } from "../../domain/account.js";
 import { SECOND } from "../../domain/time.js";
+import { lockName } from "../db/locks.js";
 import { Refusal } from "../http/refusals.js";
 import { deleteCode, insertCode, secondsUntilNextCode, spendCode, tryCode } from "./codeQueries.js";
-import { lockName } from "./queries.js";
 
 const refuseCode = (code, message) => new Refusal(400, code, message, { fields: { code: message } });
 

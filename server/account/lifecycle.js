@@ -1,5 +1,7 @@
 import { forgetAllowances } from "../access/rateLimits.js";
 import { hashSecret } from "../access/secrets.js";
+import { hasOpenReportsAgainst, holdCases, resumeCases } from "../moderation/departures.js";
+import { awaitTurnToDecide } from "../moderation/queries/decisions.js";
 import { deleteSignInCodes } from "./codeQueries.js";
 import {
   deleteKeptAddress,
@@ -18,6 +20,7 @@ export async function createAccount(tx, { email, displayName }) {
   const role = (await takeInvitation(tx, email)) ? "moderator" : "student";
   const user = await insertUser(tx, { email, displayName, role, banned: kept?.banned ?? false });
   if (kept) {
+    await resumeCases(tx, addressHash, user.id);
     await deleteKeptAddress(tx, addressHash);
   }
   return user;
@@ -26,12 +29,14 @@ export async function createAccount(tx, { email, displayName }) {
 /** Foreign keys take with the user's row all that points at it. The rest is keyed by address or by text. */
 export const deleteAccount = (db, userId) =>
   db.transaction(async (tx) => {
-    // The lock keeps a ban or a report from arriving between the check and the deletion.
+    // These locks keep a ban or a report from arriving between the check and the deletion.
+    await awaitTurnToDecide(tx);
     const user = await lockUser(tx, userId);
     if (!user) return;
-    if (user.banned) {
+    if (user.banned || (await hasOpenReportsAgainst(tx, userId))) {
       const addressHash = hashSecret(user.email);
       await keepAddress(tx, addressHash, user.banned);
+      await holdCases(tx, userId, addressHash);
     }
     await deleteSignInCodes(tx, [user.email, user.phone]);
     await forgetAllowances(tx, [userId]);

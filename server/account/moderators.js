@@ -1,4 +1,5 @@
-import { findUserByAddress, insertInvitation, lockName, setRole, takeInvitation } from "./queries.js";
+import { lockName } from "../db/locks.js";
+import { findUserByAddress, insertInvitation, setRole, takeInvitation } from "./queries.js";
 
 /** Resolves to whether the address has an account yet. If not, the role waits for its first sign-in. */
 export const addModerator = (db, email) =>

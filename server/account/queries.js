@@ -2,9 +2,6 @@ import { sql } from "../db/index.js";
 
 const USER = sql`id, email, display_name AS "displayName", phone, role, banned, created_at AS "createdAt"`;
 
-/** Transactions that lock the same name take turns, in every process, whether or not it has a row yet. */
-export const lockName = (tx, name) => tx.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
-
 export const findUser = (db, id) => db.row(sql`SELECT ${USER} FROM users WHERE id = ${id}`);
 
 export const lockUser = (tx, id) => tx.row(sql`SELECT ${USER} FROM users WHERE id = ${id} FOR UPDATE`);
