@@ -20,6 +20,7 @@ export { default as AccentCard } from "./molecules/AccentCard/AccentCard";
 export { default as ActionMenu } from "./molecules/ActionMenu/ActionMenu";
 export { default as Banner } from "./molecules/Banner/Banner";
 export { default as ButtonRow } from "./molecules/ButtonRow/ButtonRow";
+export { default as ChipField } from "./molecules/ChipField/ChipField";
 export { default as ChipRow } from "./molecules/ChipRow/ChipRow";
 export { default as ConfirmDialog } from "./molecules/ConfirmDialog/ConfirmDialog";
 export { default as EmptyState } from "./molecules/EmptyState/EmptyState";

@@ -7,13 +7,14 @@ import Icon from "../Icon/Icon";
 import useStyles from "./styles";
 
 // On the web expo-image downloads a source with headers again at each render, so it is kept from needless ones.
-const Content = memo(function Content({ path, label, ...props }) {
+const Content = memo(function Content({ path, fallbackPath, label, ...props }) {
   const styles = useStyles();
   const source = usePictureSource(path);
   const [failure, setFailure] = useState(null);
   // A picture that failed is tried again when the connection changes.
   const failed = useOnline((online) => failure?.source === source && failure.online === online);
 
+  if (failed && fallbackPath) return <Content path={fallbackPath} label={label} {...props} />;
   if (!source || failed) return <Icon name="image-outline" size={26} color="secondary" />;
   return (
     <Image
@@ -30,6 +31,7 @@ const Content = memo(function Content({ path, label, ...props }) {
 
 /**
  * @param {string} path - On our server (/pictures/…, /media/…), or the address of a local file
+ * @param {string} fallbackPath - Shown if that fails, such as a thumbnail that is cached for offline use
  * @param {string} label - What it shows; leave it out when the text beside it says the same
  * @param {object} style - Gives it its size and corners
  */
