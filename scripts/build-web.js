@@ -46,7 +46,7 @@ export async function buildWeb() {
   if (existsSync(RECEIPT) && readFileSync(RECEIPT, "utf8") === sources) return;
 
   console.error("Building the web app");
-  runExpo(["export", "--platform", "web"], { ...TREE_SHAKING, NODE_ENV: "production", BELLTOWER_SETTINGS: "" });
+  await runExpo(["export", "--platform", "web"], { ...TREE_SHAKING, NODE_ENV: "production", BELLTOWER_WEB: "1" });
   await writeServiceWorker();
   await Promise.all(filesAt(DIST).map((file) => COMPRESSIBLE.test(file) && compress(file)));
   // Written last, so that an interrupted build counts as missing.
