@@ -1,0 +1,2 @@
+/** Browsers do this themselves. */
+export function revealFocusedField() {}
