@@ -29,6 +29,7 @@ module.exports = {
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   navigateFallback: "index.html",
+  navigateFallbackAllowlist: [/^\/(app(\/[^.?]*)?)?(\?|$)/],
   runtimeCaching: [
     {
       urlPattern: ({ url }) => url.pathname.startsWith("/pictures/"),

@@ -8,6 +8,10 @@
     />
     <title>Belltower</title>
     <meta name="theme-color" content="#5565E6" />
+    <meta name="description" content="Campus events, dining menus, a student marketplace and emergency contacts." />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black-translucent" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icons/apple-touch-icon.png" />
     <style>
       html,
       body,

@@ -10,8 +10,10 @@ import Crash from "./screens/campus/Crash";
 import { restoreSession } from "./session";
 import ThemeProvider from "./theme/ThemeProvider";
 import { watchConnectivity } from "./utils/connectivity";
+import { startWebApp } from "./utils/webApp";
 
 SplashScreen.preventAutoHideAsync();
+startWebApp();
 
 export default function App() {
   const [restored, setRestored] = useState(false);
