@@ -3,7 +3,8 @@ import { personJson } from "./people.js";
 
 const REPORT = sql`
   id, target_type AS "targetType", target_id AS "targetId", reason, note, status, created_at AS "createdAt"`;
-const OWN_REPORT = sql`${REPORT}, reporter_id AS "reporterId"`;
+const OWN_REPORT = sql`${REPORT}, reporter_id AS "reporterId",
+  (SELECT json_build_object('id', id, 'displayName', display_name) FROM users WHERE id = author_id) AS author`;
 
 /** This person's report on the target as it is now, if they have made one. */
 export const findSameReport = (tx, { reporterId, targetId, copy }) =>

@@ -26,3 +26,5 @@ export const deleteAnnouncement = (id) => http.delete(`/moderation/announcements
 export const saveLink = saveAt("/moderation/links");
 export const deleteLink = (id) => http.delete(`/moderation/links/${id}`);
 export const putLinkOrder = (ids) => http.put("/moderation/links/order", { ids });
+
+export const fetchSourceHealth = () => http.get("/moderation/sources");

@@ -37,11 +37,11 @@ export function useBlockUpdates() {
   useEffect(() => (userId ? keepFresh(() => refreshBlocks().catch(() => {})) : undefined), [userId]);
 }
 
-/** Resolves to whether `write` worked, after saying so either way. */
+/** Resolves to whether `write` worked, after saying so either way. `success` is a line, or makes one of the result. */
 export async function attempt(write, success) {
   try {
-    await write();
-    toast(success);
+    const result = await write();
+    toast(typeof success === "function" ? success(result) : success);
     return true;
   } catch (error) {
     toastError(error);

@@ -10,12 +10,14 @@ const QUESTION = {
   destructive: true,
 };
 
+export const confirmDiscard = () => confirm(QUESTION);
+
 /** While `unsaved`, asks before the screen is left, unless `isExpected()` says that the form itself is leaving. */
 export function useLeaveWarning(unsaved, isExpected = () => false) {
   const navigation = useNavigation();
 
   useUnloadWarning(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (isExpected() || (await confirm(QUESTION))) navigation.dispatch(data.action);
+    if (isExpected() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

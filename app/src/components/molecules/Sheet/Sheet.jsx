@@ -12,6 +12,7 @@ import SheetHeading from "./SheetHeading";
 import useStyles, { WIDEST_SHEET } from "./styles";
 
 const Backdrop = (props) => <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+const InertBackdrop = (props) => <Backdrop {...props} pressBehavior="none" />;
 
 function ModalLayer({ children }) {
   return (
@@ -21,7 +22,7 @@ function ModalLayer({ children }) {
   );
 }
 
-function OpenSheet({ title, onClose, footer, children }) {
+function OpenSheet({ title, guarded = false, onClose, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -50,7 +51,8 @@ function OpenSheet({ title, onClose, footer, children }) {
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       containerComponent={ModalLayer}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!guarded}
+      backdropComponent={guarded ? InertBackdrop : Backdrop}
       backgroundStyle={styles.surface}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, (width - WIDEST_SHEET) / 2) }}
@@ -73,6 +75,7 @@ function OpenSheet({ title, onClose, footer, children }) {
  * @param {boolean} visible
  * @param {string} title
  * @param {Function} onClose - Called for the close button, the backdrop, a swipe down, Android's Back and Escape
+ * @param {boolean} guarded - For when `onClose` may ask first: a swipe or the backdrop cannot slide the sheet away
  * @param {ReactNode} footer - The main action
  */
 export default function Sheet({ visible, ...props }) {

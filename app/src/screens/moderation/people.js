@@ -1,0 +1,1 @@
+export const nameOf = (person) => person?.displayName ?? "Deleted user";
