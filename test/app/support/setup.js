@@ -1,6 +1,9 @@
 import { configure } from "@testing-library/react-native";
+import { FakeSocket } from "./fakeSocket";
 
 configure({ asyncUtilTimeout: 30_000 });
+
+globalThis.WebSocket = FakeSocket;
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),

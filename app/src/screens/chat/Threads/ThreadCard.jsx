@@ -1,0 +1,69 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { thumbnailPath } from "../../../../../domain/photos";
+import { formatAge } from "../../../../../domain/time";
+import { AccentCard, Avatar, Badge, Picture, Pill, Text } from "../../../components";
+import { navigate } from "../../../utils/navigation";
+import { useTimeZone } from "../../campus/store";
+import { markOf, subjectOf } from "../labels";
+import { useChat } from "../store";
+import useStyles from "./styles";
+
+function previewOf({ lastMessage }, userId, unsent) {
+  if (unsent) return `Not sent: ${unsent.body}`;
+  if (!lastMessage) return "No messages";
+  return lastMessage.senderId === userId ? `You: ${lastMessage.body}` : lastMessage.body;
+}
+
+export default memo(function ThreadCard({ thread, userId, now }) {
+  const styles = useStyles();
+  const { id, otherUser, listing, unreadCount } = thread;
+  const unsent = useChat(({ outbox, sending }) =>
+    outbox.find(({ threadId, clientId }) => threadId === id && !sending.includes(clientId)),
+  );
+  const age = formatAge(thread.lastMessageAt, now, useTimeZone());
+  const preview = previewOf(thread, userId, unsent).replace(/\s+/g, " ");
+  const mark = markOf(thread);
+  const spoken = [
+    otherUser.displayName,
+    subjectOf(thread),
+    mark?.label,
+    unreadCount && `${unreadCount} unread`,
+    preview,
+    age,
+  ];
+
+  const picture = (
+    <View>
+      <Picture path={listing?.photoKey && thumbnailPath(listing.photoKey)} style={styles.photo} />
+      <View style={styles.avatar}>
+        <Avatar name={otherUser.id && otherUser.displayName} size={26} />
+      </View>
+    </View>
+  );
+
+  return (
+    <AccentCard label={spoken.filter(Boolean).join(", ")} leading={picture} onPress={() => navigate("Thread", { id })}>
+      <View style={styles.line}>
+        <Text variant="heading" numberOfLines={1} style={styles.fill}>
+          {otherUser.displayName}
+        </Text>
+        <Text variant="caption" color={unreadCount ? "action" : "secondary"}>
+          {age}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="caption" numberOfLines={1} style={styles.subject}>
+          {subjectOf(thread)}
+        </Text>
+        {mark && <Pill {...mark} />}
+      </View>
+      <View style={styles.line}>
+        <Text numberOfLines={1} style={[styles.preview, unreadCount > 0 && styles.unread, unsent && styles.unsent]}>
+          {preview}
+        </Text>
+        <Badge count={unreadCount} />
+      </View>
+    </AccentCard>
+  );
+});
