@@ -5,7 +5,6 @@ import { clientId } from "../../domain/schemas/fields.js";
 import { SECOND } from "../../domain/time.js";
 import { toRefusal } from "../http/failures.js";
 import { parseInput, signInRequired } from "../http/refusals.js";
-import { sendMessage } from "./conversations.js";
 import { readFrame } from "./frames.js";
 
 export const AUTH_DEADLINE_MS = 10 * SECOND;
@@ -119,7 +118,7 @@ export class Connection {
     if (frame.type === "ping") return this.send({ type: "pong" });
 
     const draft = parseInput(sendFrameSchema, frame);
-    const original = await sendMessage(this.#context.db, await this.#identify(), draft);
+    const original = await this.#context.sendMessage(await this.#identify(), draft);
     if (original) this.send({ type: "message:new", ...original });
   }
 

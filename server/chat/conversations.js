@@ -1,7 +1,8 @@
 import { CLOSED_NOTICES } from "../../domain/chat.js";
 import { isUniqueViolation } from "../db/errors.js";
 import { banned, conflict, notFound, Refusal } from "../http/refusals.js";
-import { findSentMessage, insertMessage } from "./queries/messages.js";
+import { createGroupCommit } from "./groupCommit.js";
+import { findSentMessage } from "./queries/messages.js";
 import { findListingToAskAbout, findThreadAsBuyer, insertThread } from "./queries/threads.js";
 
 const refuseAsClosed = (reason) =>
@@ -22,24 +23,25 @@ export async function openThread(db, buyer, listingId) {
   return thread;
 }
 
-async function storeMessage(db, sender, draft) {
-  if (sender.banned) throw banned();
-  const outcome = await insertMessage(db, sender, draft);
-  if (!outcome) throw notFound("conversation");
-  if (outcome.closedReason) throw refuseAsClosed(outcome.closedReason);
-}
-
 /**
- * Stores a message, whose commit delivers it to both people. A resend resolves to the stored message instead,
- * even if it would be refused by now: the sender must not be told that it failed.
+ * Returns `sendMessage(sender, draft)`, whose commit delivers the message to both people. A resend resolves to
+ * the stored message instead, even if it would be refused by now: the sender must not be told that it failed.
  */
-export async function sendMessage(db, sender, draft) {
-  try {
-    return await storeMessage(db, sender, draft);
-  } catch (error) {
-    const mayBeResend = draft.clientId && (error instanceof Refusal || isUniqueViolation(error));
-    const original = mayBeResend && (await findSentMessage(db, sender, draft));
-    if (!original) throw error;
-    return original;
+export function createSendMessage(db) {
+  const insert = createGroupCommit(db);
+
+  async function store(sender, draft) {
+    if (sender.banned) throw banned();
+    const outcome = await insert(sender, draft);
+    if (!outcome) throw notFound("conversation");
+    if (outcome.closedReason) throw refuseAsClosed(outcome.closedReason);
   }
+
+  return (sender, draft) =>
+    store(sender, draft).catch(async (error) => {
+      const mayBeResend = draft.clientId && (error instanceof Refusal || isUniqueViolation(error));
+      const original = mayBeResend && (await findSentMessage(db, sender, draft));
+      if (!original) throw error;
+      return original;
+    });
 }

@@ -3,6 +3,7 @@ import { WebSocketServer } from "ws";
 import { FRAME_MAX_BYTES } from "../../domain/chat.js";
 import { SECOND } from "../../domain/time.js";
 import { Connection } from "./Connection.js";
+import { createSendMessage } from "./conversations.js";
 import { createFrameCounter } from "./frames.js";
 import { openSwitchboard } from "./switchboard.js";
 
@@ -11,7 +12,12 @@ export const HEARTBEAT_SECONDS = 30;
 /** Serves /ws on an HTTP server. */
 export async function attachChat(server, context) {
   const { db } = context;
-  const chatContext = { ...context, switchboard: await openSwitchboard(db), countFrame: createFrameCounter(db) };
+  const chatContext = {
+    ...context,
+    switchboard: await openSwitchboard(db),
+    countFrame: createFrameCounter(db),
+    sendMessage: createSendMessage(db),
+  };
   const sockets = new WebSocketServer({
     noServer: true,
     path: "/ws",

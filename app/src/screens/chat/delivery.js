@@ -91,15 +91,16 @@ function disconnect() {
 // Sooner than the effect below ends, so that no late frame refills the wiped store.
 onSignOut(disconnect);
 
-useModeration.subscribe(({ blockedIds }, before) => {
-  if (blockedIds === before.blockedIds || !link) return;
-  forgetThreads(({ otherUser }) => blockedIds.includes(otherUser.id));
-  inBackground(refreshThreads());
-});
-
 /** Keeps messages arriving for as long as somebody is signed in. */
 export function useDelivery() {
   const token = useSession((session) => session.token);
+  const blockedIds = useModeration((moderation) => moderation.blockedIds);
+
+  useEffect(() => {
+    if (!link) return;
+    forgetThreads(({ otherUser }) => blockedIds.includes(otherUser.id));
+    inBackground(refreshThreads());
+  }, [blockedIds]);
 
   useEffect(() => {
     if (!token) return undefined;

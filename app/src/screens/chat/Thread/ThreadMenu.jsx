@@ -5,8 +5,7 @@ import { blockUser, openReport } from "../../moderation/store";
 export default function ThreadMenu({ thread }) {
   const navigation = useNavigation();
   const { otherUser } = thread;
-  const report = () =>
-    openReport({ targetType: "user", targetId: otherUser.id, threadId: thread.id });
+  const report = () => openReport({ targetType: "user", targetId: otherUser.id, threadId: thread.id });
 
   async function block() {
     if (await blockUser(otherUser)) navigation.goBack();
