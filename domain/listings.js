@@ -21,6 +21,7 @@ export const LISTING_LIMITS = {
 };
 export const MAX_PRICE_CENTS = 10_000_00;
 export const MAX_ACTIVE_LISTINGS = 20;
+export const DAYS_SOLD_IN_GRID = 7;
 export const DAYS_UNTIL_STALE = 30;
 export const MAX_SAVED_SEARCHES = 20;
 export const MAX_NEW_MATCHES = 99;

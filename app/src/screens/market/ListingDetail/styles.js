@@ -1,0 +1,24 @@
+import { defineStyles } from "../../../theme";
+
+export default defineStyles(({ card, colors, gap, gutter, scale, target, wide }) => {
+  const arrow = { position: "absolute", top: "50%", marginTop: -target / 2, backgroundColor: colors.backdrop };
+  return {
+    sideBySide: { flexDirection: "row", alignItems: "flex-start", gap: gutter },
+    galleryCard: { ...card, flex: 1, overflow: "hidden" },
+    sections: { gap, ...(wide && { flex: 1 }) },
+
+    slide: { aspectRatio: wide ? 1 : 4 / 3, overflow: "hidden" },
+    // Blurring fades a picture's edges, so they are kept out of sight.
+    backdrop: { position: "absolute", inset: -48 },
+    photo: { flex: 1, backgroundColor: "transparent" },
+    previous: { ...arrow, left: scale(8) },
+    next: { ...arrow, right: scale(8) },
+    counter: { position: "absolute", right: gap, bottom: gap },
+
+    headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: gutter },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
+    pills: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: scale(6) },
+    facts: { gap: scale(6), paddingTop: gap, borderTopWidth: 1, borderTopColor: colors.divider },
+    advice: { paddingHorizontal: scale(6), paddingTop: scale(4) },
+  };
+});

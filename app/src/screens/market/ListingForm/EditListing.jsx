@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { toast } from "../../../utils/toast";
+import ListingGone from "../ListingGone";
+import { changeListing } from "../store";
+import { useListing } from "../useListings";
+import Editor from "./Editor";
+import { valuesOf } from "./values";
+
+export default function EditListing({ id }) {
+  const navigation = useNavigation();
+  const { listing, status } = useListing(id);
+  if (!listing) return <ListingGone title="Edit listing" status={status} />;
+
+  async function save(fields) {
+    await changeListing(id, fields);
+    toast("Changes saved.");
+    navigation.goBack();
+  }
+
+  return (
+    <Editor
+      title="Edit listing"
+      values={valuesOf(listing)}
+      buttons={[{ label: "Save changes", icon: "checkmark", onSubmit: save }]}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState } from "react";
+import { newListingSchema } from "../../../../../domain/schemas/market";
+import { Banner, Button, ButtonRow, Screen, Text } from "../../../components";
+import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
+import Fields from "./Fields";
+import { toListing } from "./values";
+
+/**
+ * The listing form. Children go above its fields.
+ * @param {Array<{label: string, onSubmit: Function}>} buttons - Each sends the checked fields its own way
+ * @param {Function} onChange - Keeps what is typed. Without it, the form warns before it is dropped
+ */
+export default function Editor({ title, values, buttons, onChange, children }) {
+  const [uploading, setUploading] = useState(false);
+  const [pressedLabel, setPressedLabel] = useState(null);
+  const send = useRef(null);
+  const page = useRef(null);
+  const form = useSchemaForm({
+    schema: newListingSchema,
+    defaultValues: values,
+    toInput: toListing,
+    onSubmit: (fields) => send.current(fields),
+    warnOnLeave: !onChange,
+  });
+  const { subscribe } = form;
+
+  // A reset after posting names no field, and must not bring the draft back.
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: (change) => change.name && onChange?.({ ...change.values }) }),
+    [subscribe, onChange],
+  );
+
+  async function submit(label, onSubmit) {
+    send.current = onSubmit;
+    setPressedLabel(label);
+    await form.submit();
+    // These take no focus, so nothing else would bring their errors into view.
+    if (["photoKeys", "category"].some((name) => form.getFieldState(name).invalid)) page.current?.scrollTo({ y: 0 });
+  }
+
+  const footer = (
+    <>
+      <Banner tone="danger" message={form.formError} />
+      {uploading && (
+        <Text centered variant="caption">
+          Waiting for your photos to upload…
+        </Text>
+      )}
+      <ButtonRow>
+        {buttons.map(({ label, onSubmit, ...button }) => (
+          <Button
+            key={label}
+            label={label}
+            disabled={uploading || (form.submitting && label !== pressedLabel)}
+            loading={form.submitting && label === pressedLabel}
+            onPress={() => submit(label, onSubmit)}
+            {...button}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen title={title} scrollRef={page} footer={footer}>
+      {children}
+      <Fields form={form} onUploading={setUploading} />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { LISTING_CATEGORY_LABELS, LISTING_SORT_LABELS } from "../../../../../domain/listings";
+import { SEARCH_MAX_LENGTH } from "../../../../../domain/search";
+import { Chip, ChipRow, Group, Icon, Row, SearchField, Sheet } from "../../../components";
+import { setFilters } from "../store";
+import useStyles from "./styles";
+
+const SORT_ICONS = { newest: "swap-vertical", price_asc: "arrow-up", price_desc: "arrow-down" };
+
+function SortPicker({ sort }) {
+  const [open, setOpen] = useState(false);
+
+  function choose(choice) {
+    setOpen(false);
+    setFilters({ sort: choice });
+  }
+
+  return (
+    <>
+      <Chip
+        icon={SORT_ICONS[sort]}
+        label={sort === "newest" ? LISTING_SORT_LABELS.newest : "Price"}
+        accessibilityLabel={`Sort: ${LISTING_SORT_LABELS[sort]}`}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={open} title="Sort by" onClose={() => setOpen(false)}>
+        <Group role="radiogroup" aria-label="Sort by">
+          {Object.entries(LISTING_SORT_LABELS).map(([choice, label]) => (
+            <Row
+              key={choice}
+              role="radio"
+              aria-checked={choice === sort}
+              icon={SORT_ICONS[choice]}
+              title={label}
+              trailing={choice === sort && <Icon name="checkmark" />}
+              endIcon={null}
+              onPress={() => choose(choice)}
+            />
+          ))}
+        </Group>
+      </Sheet>
+    </>
+  );
+}
+
+export default function Filters({ filters: { q, categories, free, sort } }) {
+  const styles = useStyles();
+  const toggled = (category) =>
+    categories.includes(category) ? categories.filter((other) => other !== category) : [...categories, category];
+
+  return (
+    <>
+      <View style={styles.searchRow}>
+        <SearchField
+          label="Search listings"
+          placeholder="Search title, course, ISBN"
+          maxLength={SEARCH_MAX_LENGTH}
+          value={q}
+          onChangeText={(text) => setFilters({ q: text })}
+          style={styles.search}
+        />
+        <SortPicker sort={sort} />
+      </View>
+      <ChipRow label="Filters">
+        <Chip label="Free" selected={free} onPress={() => setFilters({ free: !free })} />
+        {Object.entries(LISTING_CATEGORY_LABELS).map(([category, label]) => (
+          <Chip
+            key={category}
+            label={label}
+            selected={categories.includes(category)}
+            onPress={() => setFilters({ categories: toggled(category) })}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
