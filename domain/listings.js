@@ -42,12 +42,17 @@ export function parsePrice(text) {
   return Number(dollars.replaceAll(",", "")) * 100 + Number((afterPoint ?? afterComma ?? "").padEnd(2, "0"));
 }
 
-/** "1,200" or "12.50": what `parsePrice` reads back. */
-export function formatAmount(cents) {
+/** "Free", "$1,200" or "$12.50", which `parsePrice` reads back. */
+export function formatPrice(cents) {
+  if (cents === 0) return "Free";
   const dollars = String(Math.floor(cents / 100)).replace(/\B(?=(\d{3})+$)/g, ",");
-  return cents % 100 === 0 ? dollars : `${dollars}.${String(cents % 100).padStart(2, "0")}`;
+  return cents % 100 === 0 ? `$${dollars}` : `$${dollars}.${String(cents % 100).padStart(2, "0")}`;
 }
 
-export const formatPrice = (cents) => (cents === 0 ? "Free" : `$${formatAmount(cents)}`);
+/** Those of a listing's `fields` that differ from what they were `before`. */
+export const changedFields = (fields, before) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => String(value ?? "") !== String(before[name] ?? "")),
+  );
 
 export const narrowsListings = ({ q, categories, free }) => q.trim() !== "" || categories.length > 0 || free;

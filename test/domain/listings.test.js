@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { formatAmount, formatPrice, MAX_PRICE_CENTS, parsePrice } from "../../domain/listings.js";
+import { formatPrice, MAX_PRICE_CENTS, parsePrice } from "../../domain/listings.js";
 import { joinIsbn, parseCourseCode, parseIsbn, searchableTexts } from "../../domain/textbooks.js";
 
 function assertEach(parse, expected) {
@@ -35,7 +35,7 @@ test("what is not one price is not guessed at", () => {
 
 test("every price reads back as it is shown", () => {
   assert.deepEqual([0, 1200, 1250, 120005].map(formatPrice), ["Free", "$12", "$12.50", "$1,200.05"]);
-  const readsBack = (cents) => parsePrice(formatPrice(cents)) === cents && parsePrice(formatAmount(cents)) === cents;
+  const readsBack = (cents) => parsePrice(formatPrice(cents)) === cents;
   fc.assert(fc.property(fc.nat(MAX_PRICE_CENTS), readsBack), { seed: 4, numRuns: 2000 });
 });
 

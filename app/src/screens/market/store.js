@@ -1,3 +1,4 @@
+import { changedFields } from "../../../../domain/listings";
 import { filterListings, inGridOrder } from "../../../../domain/listingSearch";
 import { onSignOut } from "../../session";
 import { createPersistedStore } from "../../utils/storage";
@@ -93,7 +94,7 @@ export async function changeListing(id, changes) {
 export async function createListing(fields, clientId) {
   let listing = await postListing({ ...fields, clientId });
   // An earlier try that seemed to fail may have arrived. Then this is its row, which the form may have outgrown.
-  const outgrown = Object.keys(fields).some((name) => String(fields[name]) !== String(listing[name]));
+  const outgrown = Object.keys(changedFields(fields, listing)).length > 0;
   if (listing.status !== "active") listing = await postListing(fields);
   else if (outgrown) listing = await patchListing(listing.id, fields);
 

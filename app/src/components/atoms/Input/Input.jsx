@@ -11,9 +11,8 @@ import useStyles from "./styles";
  * @param {string} label - Shown above it, unless `hideLabel`, and always read out
  * @param {string} error - Shown below it, in place of `hint`
  * @param {number} limit - Shows a count of characters as it nears. Pasted text is never cut short
- * @param {string} prefix - Shown before what is typed, such as "$"
  */
-export default function Input({ label, hideLabel, hint, error, limit, prefix, value, style, inputStyle, ...props }) {
+export default function Input({ label, hideLabel, hint, error, limit, value, style, inputStyle, ...props }) {
   const styles = useStyles();
   const Control = useContext(InputControl);
   const noteId = useId();
@@ -43,7 +42,6 @@ export default function Input({ label, hideLabel, hint, error, limit, prefix, va
         style={[styles.input, inputStyle]}
         contentStyle={props.multiline && styles.multiline}
         render={(control) => <Control {...control} />}
-        left={prefix && <TextInput.Affix text={prefix} />}
         outlineStyle={styles.outline}
         {...props}
       />

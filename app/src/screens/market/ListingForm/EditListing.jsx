@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { changedFields } from "../../../../../domain/listings";
 import { toast } from "../../../utils/toast";
 import ListingGone from "../ListingGone";
 import { changeListing } from "../store";
@@ -11,8 +12,9 @@ export default function EditListing({ id }) {
   const { listing, status } = useListing(id);
   if (!listing) return <ListingGone title="Edit listing" status={status} />;
 
-  async function save(fields) {
-    await changeListing(id, fields);
+  // The form may have opened on a saved copy, whose other fields must not overwrite newer ones.
+  async function save(fields, opened) {
+    await changeListing(id, changedFields(fields, opened));
     toast("Changes saved.");
     navigation.goBack();
   }

@@ -1,28 +1,30 @@
 import { useEffect, useRef, useState } from "react";
 import { newListingSchema } from "../../../../../domain/schemas/market";
-import { Banner, Button, ButtonRow, Screen, Text } from "../../../components";
+import { Banner, Button, ButtonRow, FieldError, Screen, Text } from "../../../components";
 import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
 import Fields from "./Fields";
 import { toListing } from "./values";
 
 /**
  * The listing form. Children go above its fields.
- * @param {Array<{label: string, onSubmit: Function}>} buttons - Each sends the checked fields its own way
+ * @param {Array<{label: string, onSubmit: Function}>} buttons - Each gets the checked fields, and those at first
  * @param {Function} onChange - Keeps what is typed. Without it, the form warns before it is dropped
  */
 export default function Editor({ title, values, buttons, onChange, children }) {
   const [uploading, setUploading] = useState(false);
   const [pressedLabel, setPressedLabel] = useState(null);
+  const [opened] = useState(() => toListing(values));
   const send = useRef(null);
   const page = useRef(null);
   const form = useSchemaForm({
     schema: newListingSchema,
     defaultValues: values,
     toInput: toListing,
-    onSubmit: (fields) => send.current(fields),
+    onSubmit: (fields) => send.current(fields, opened),
     warnOnLeave: !onChange,
   });
   const { subscribe } = form;
+  const faulty = Object.keys(form.formState.errors).some((name) => name in values);
 
   // A reset after posting names no field, and must not bring the draft back.
   useEffect(
@@ -42,6 +44,7 @@ export default function Editor({ title, values, buttons, onChange, children }) {
   const footer = (
     <>
       <Banner tone="danger" message={form.formError} />
+      {faulty && <FieldError centered message="Check the fields marked in red." />}
       {uploading && (
         <Text centered variant="caption">
           Waiting for your photos to upload…

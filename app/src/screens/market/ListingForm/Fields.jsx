@@ -55,7 +55,7 @@ export default function Fields({ form, onUploading }) {
           form={form}
           name="priceCents"
           label="Price"
-          prefix="$"
+          placeholder="$"
           inputMode="decimal"
           hint="Enter 0 to give it away."
         />

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { formatAmount, isTextbook, parsePrice } from "../../../../../domain/listings";
+import { formatPrice, isTextbook, parsePrice } from "../../../../../domain/listings";
 import { DAY } from "../../../../../domain/time";
 
 // `priceCents` holds the price as it was typed, so that the schema's and the server's errors find its field.
@@ -17,7 +17,7 @@ const BLANK = {
 
 export const valuesOf = (listing) => ({
   ...Object.fromEntries(Object.entries(BLANK).map(([name, blank]) => [name, listing[name] ?? blank])),
-  priceCents: formatAmount(listing.priceCents),
+  priceCents: formatPrice(listing.priceCents),
 });
 
 export const toListing = (values) => ({

@@ -54,7 +54,7 @@ export default function Filters({ filters: { q, categories, free, sort } }) {
       <View style={styles.searchRow}>
         <SearchField
           label="Search listings"
-          placeholder="Search title, course, ISBN"
+          placeholder="Title, course, ISBN"
           maxLength={SEARCH_MAX_LENGTH}
           value={q}
           onChangeText={(text) => setFilters({ q: text })}

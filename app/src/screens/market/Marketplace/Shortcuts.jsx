@@ -56,7 +56,7 @@ export default function Shortcuts({ filters }) {
         )}
         {userId ? <Shortcut icon="pricetag-outline" label="My listings" onPress={openMyListings} /> : null}
       </View>
-      {staleCount > 0 && (
+      {staleCount > 0 && !narrowsListings(filters) && (
         <Banner
           icon="help-circle-outline"
           title="Still for sale?"
