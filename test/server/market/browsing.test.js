@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
 import { MAX_SAVED_SEARCHES } from "../../../domain/listings.js";
+import { filterListings } from "../../../domain/listingSearch.js";
 import { sql } from "../../../server/db/index.js";
 import { MANY_MATCHES } from "../../../server/market/gridQueries.js";
 import { gridTitles, sell } from "../../support/market.js";
@@ -32,6 +33,18 @@ test("each sort pages through active listings and then sold ones, and filters co
   assert.deepEqual(await gridTitles(guest, { category: "electronics,clothing" }), ["Free", "Dear"]);
   assert.deepEqual(await gridTitles(guest, { category: "electronics,clothing", free: true }), ["Free"]);
   assert.deepEqual(await gridTitles(guest, { sellerId: ada.id, q: "old" }), ["Old"]);
+
+  const saved = (await guest.get("/listings")).body.items.reverse();
+  for (const query of [
+    { sort: "price_asc" },
+    { sort: "price_desc" },
+    { free: true },
+    { sellerId: ada.id },
+    { q: "deer" },
+  ]) {
+    const offline = filterListings(saved, query, Date.now()).map(({ title }) => title);
+    assert.deepEqual(offline, await gridTitles(guest, query), "A phone's saved listings give the server's grid");
+  }
   for (const query of ["sort=best", "category=pets", "cursor=nonsense", "limit=0", "sellerId=1", "q=a&q=b"]) {
     assert.equal((await guest.get(`/listings?${query}`)).status, 400, query);
   }
