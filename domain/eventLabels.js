@@ -1,5 +1,5 @@
 import { eventDays, hasClockTime, hasStarted, isLive, isTimed } from "./events.js";
-import { campusDate, formatDate, formatDay, formatTime, HOUR, MINUTE, toMillis } from "./time.js";
+import { campusDate, daysBetween, formatDate, formatDay, formatTime, HOUR, MINUTE, toMillis } from "./time.js";
 
 // A party that runs past midnight belongs to its evening.
 function shownDays(event, timeZone) {
@@ -20,6 +20,12 @@ function clockRange(event, timeZone) {
 export function formatHours(event, timeZone) {
   if (hasClockTime(event)) return clockRange(event, timeZone);
   return event.timeTba ? "Time TBA" : "All day";
+}
+
+/** "Today, January 7" or "Saturday, January 9", with the year when it is another one. */
+export function formatLongDay(date, today) {
+  const name = Math.abs(daysBetween(today, date)) <= 1 ? formatDay(date, today) : formatDate(date, "EEEE");
+  return `${name}, ${formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "MMMM d" : "MMMM d, yyyy")}`;
 }
 
 const midSentence = (day) => day.replace(/^(Today|Tomorrow|Yesterday)$/, (word) => word.toLowerCase());

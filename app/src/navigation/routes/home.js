@@ -1,6 +1,7 @@
+import Announcement from "../../screens/home/Announcement";
 import Home from "../../screens/home/Home";
 
 export default {
   tab: { name: "Home", path: "", title: "Belltower", icon: "home", component: Home },
-  screens: [],
+  screens: [{ name: "Announcement", path: "announcements/:id", title: "Announcement", component: Announcement }],
 };

@@ -1,0 +1,44 @@
+import { memo } from "react";
+import { AccentCard, IconText, Picture, Text } from "../../../components";
+import { navigate } from "../../../utils/navigation";
+import EventPills from "./EventPills";
+import SaveButton from "./SaveButton";
+import useStyles from "./styles";
+
+export const openEvent = ({ id }) => navigate("EventDetail", { id });
+
+export function EventThumbnail({ event: { imageUrl }, style }) {
+  const styles = useStyles();
+  return <Picture path={imageUrl.startsWith("/media/") ? `${imageUrl}?size=thumb` : imageUrl} style={[styles.thumbnail, style]} />;
+}
+
+/**
+ * @param {string} when - The time, worded for where the card stands
+ * @param {boolean} live
+ * @param {number} laterDates - How many more dates its series has
+ */
+function EventCard({ event, when, live, laterDates }) {
+  const styles = useStyles();
+  return (
+    <AccentCard
+      testID="event-card"
+      leading={<EventThumbnail event={event} />}
+      trailing={<SaveButton event={event} style={styles.save} />}
+      onPress={() => openEvent(event)}
+      style={styles.card}
+    >
+      <Text variant="heading" numberOfLines={2} style={[styles.title, event.cancelled && styles.canceled]}>
+        {event.title}
+      </Text>
+      <IconText icon="time-outline">{when}</IconText>
+      {event.location ? (
+        <IconText icon="location-outline" numberOfLines={1}>
+          {event.location}
+        </IconText>
+      ) : null}
+      <EventPills event={event} live={live} laterDates={laterDates} />
+    </AccentCard>
+  );
+}
+
+export default memo(EventCard);

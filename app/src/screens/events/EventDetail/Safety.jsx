@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
+import { Button, ButtonRow, Group, Row, Sheet } from "../../../components";
+import { requireAccount, useUser } from "../../../session";
+import { toastError } from "../../../utils/toast";
+import { blockUser, correctCategory, hideEvent } from "../../moderation/store";
+import CategoryChoice from "../CategoryChoice";
+import { dropEvents } from "../store";
+
+function ReportAndBlock({ event }) {
+  const navigation = useNavigation();
+  const report = () => navigation.navigate("Report", { targetType: "event", targetId: event.id });
+
+  async function block() {
+    if (await blockUser({ id: event.submitterId, displayName: event.organizer })) navigation.goBack();
+  }
+
+  return (
+    <ButtonRow>
+      <Button variant="text" color="secondary" icon="flag-outline" label="Report" onPress={() => requireAccount(report, "Sign in to report an event.")} />
+      <Button variant="text" color="secondary" icon="ban-outline" label="Block submitter" onPress={() => requireAccount(block, "Sign in to block someone.")} />
+    </ButtonRow>
+  );
+}
+
+function ModeratorTools({ event, onChange }) {
+  const [choosing, setChoosing] = useState(false);
+
+  async function hide() {
+    if (!(await hideEvent(event.id))) return;
+    await onChange();
+    dropEvents(({ id }) => id === event.id);
+  }
+
+  function correct(category) {
+    setChoosing(false);
+    correctCategory(event.id, category).then(onChange, toastError);
+  }
+
+  return (
+    <>
+      <Group title="Moderator" icon="shield-checkmark-outline">
+        <Row icon="pricetag-outline" title="Correct category" subtitle={EVENT_CATEGORY_LABELS[event.category]} onPress={() => setChoosing(true)} />
+        <Row destructive icon="eye-off-outline" title="Hide event" endIcon={null} onPress={hide} />
+      </Group>
+      <Sheet visible={choosing} title="Correct category" onClose={() => setChoosing(false)}>
+        <CategoryChoice value={event.category} onChange={correct} />
+      </Sheet>
+    </>
+  );
+}
+
+/** Students can report only what other students submitted. A moderator can hide any event. */
+export default function Safety({ event, onChange }) {
+  const user = useUser();
+  if (event.status !== "approved") return null;
+  return (
+    <>
+      {user?.role === "moderator" && <ModeratorTools event={event} onChange={onChange} />}
+      {event.sourceType === "user" && event.submitterId !== user?.id && <ReportAndBlock event={event} />}
+    </>
+  );
+}

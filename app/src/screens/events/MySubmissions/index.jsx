@@ -1,0 +1,49 @@
+import { Button, EmptyState, List, Screen } from "../../../components";
+import { useTheme } from "../../../theme";
+import { confirm } from "../../../utils/confirm";
+import { ensureOnline } from "../../../utils/connectivity";
+import { toast, toastError } from "../../../utils/toast";
+import { usePagedList } from "../../../utils/usePagedList";
+import { fetchSubmissions, withdrawEvent } from "../api";
+import { useClock } from "../useClock";
+import SubmissionCard from "./SubmissionCard";
+
+export default function MySubmissions({ navigation }) {
+  const { columns } = useTheme();
+  const clock = useClock();
+  const status = usePagedList(fetchSubmissions);
+
+  async function withdraw({ id, title }) {
+    const question = {
+      title: "Withdraw this event?",
+      message: `“${title}” will be deleted without being reviewed.`,
+      confirmLabel: "Withdraw",
+      destructive: true,
+    };
+    if (!ensureOnline() || !(await confirm(question))) return;
+    await withdrawEvent(id).then(() => toast("Event withdrawn"), toastError);
+    status.reload();
+  }
+
+  return (
+    <Screen
+      title="My submissions"
+      scroll={false}
+      footer={<Button icon="add" label="Submit an event" onPress={() => navigation.navigate("SubmitEvent")} />}
+    >
+      <List
+        status={status}
+        columns={columns}
+        renderItem={({ item }) => (
+          <SubmissionCard
+            event={item}
+            clock={clock}
+            onWithdraw={() => withdraw(item)}
+            onReuse={() => navigation.navigate("SubmitEvent", { from: item.id })}
+          />
+        )}
+        empty={<EmptyState icon="paper-plane-outline" title="No submissions yet" message="Hosting something? Submit it, and follow its review here." />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { defineStyles } from "../../../theme";
+
+export default defineStyles(({ gap }) => ({
+  feed: { marginBottom: gap },
+}));

@@ -1,0 +1,2 @@
+/** A browser cannot schedule a notification for later. */
+export const createLocalReminders = () => null;
