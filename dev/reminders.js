@@ -13,7 +13,12 @@ export function createLocalReminders(onOpen) {
   }
 
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
   });
   Notifications.addNotificationResponseReceivedListener(open);
   open(Notifications.getLastNotificationResponse());
@@ -31,7 +36,10 @@ export function createLocalReminders(onOpen) {
     async requestPermission() {
       // Android shows its prompt only once a channel exists.
       if (Platform.OS === "android") {
-        await Notifications.setNotificationChannelAsync(CHANNEL, { name: "Event reminders", importance: Notifications.AndroidImportance.HIGH });
+        await Notifications.setNotificationChannelAsync(CHANNEL, {
+          name: "Event reminders",
+          importance: Notifications.AndroidImportance.HIGH,
+        });
       }
       return (await Notifications.requestPermissionsAsync()).granted;
     },

@@ -29,6 +29,12 @@ export const isLive = (event, now) =>
 
 export const byStart = (one, other) => toMillis(one.start) - toMillis(other.start);
 
+/** An exhibition that is already open would hold the place for months, so it gives way to anything else. */
+export function nextSavedEvent(savedByStart, now) {
+  const ahead = savedByStart.filter((event) => isGoingAhead(event) && !hasEnded(event, now));
+  return ahead.find((event) => isTimed(event) || !isLive(event, now)) ?? ahead[0];
+}
+
 /** The first and last campus dates that an event is on. Its end is exclusive, so midnight belongs to the day before. */
 export function eventDays(event, timeZone) {
   const lastMoment = Math.max(toMillis(event.start), toMillis(event.end) - 1);

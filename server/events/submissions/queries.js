@@ -1,3 +1,4 @@
+import { offersFreeFood } from "../../../domain/freeFood.js";
 import { pictureType } from "../../../domain/pictures.js";
 import { empty, sql } from "../../db/index.js";
 import { searchVector } from "../../db/search.js";
@@ -19,7 +20,7 @@ export const insertSubmission = (db, userId, event) =>
       location, link_url, photo_key, picture, free_food, search)
     VALUES ('user', 'pending', ${userId}, ${event.clientId ?? null}, ${event.title}, ${event.description},
       ${event.category}, ${new Date(event.start)}, ${new Date(event.end)}, ${event.location}, ${event.linkUrl ?? null},
-      ${event.photoKey ?? null}, ${pictureType(event)}, ${event.category === "free_food"},
+      ${event.photoKey ?? null}, ${pictureType(event)}, ${event.category === "free_food" || offersFreeFood(event)},
       ${searchVector(event.title, event.location, event.description)})
     RETURNING id`);
 

@@ -31,7 +31,10 @@ export async function fetchSaves(knownTag) {
     ],
   });
   if (!page) return null;
-  return { events: [...page.items, ...(await fetchLaterSaves(page.nextCursor))], tag: page.nextCursor ? null : page.tag };
+  return {
+    events: [...page.items, ...(await fetchLaterSaves(page.nextCursor))],
+    tag: page.nextCursor ? null : page.tag,
+  };
 }
 
 export const sendSave = (id, saved) => (saved ? http.put(`/saves/${id}`) : http.delete(`/saves/${id}`));

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
-import { useUser } from "../../session";
+import { requireAccount, useUser } from "../../session";
 import { keepFresh } from "../../utils/keepFresh";
+import { navigate } from "../../utils/navigation";
 import { useModeration } from "../moderation/store";
 import { fetchEvent } from "./api";
 import { dropFromCatalog, refreshCatalog, useEntries } from "./state/catalog";
@@ -12,6 +13,8 @@ export { openRemindedEvent, useReminderSetting } from "./state/reminders";
 export { refreshSaves, setSaved, useIsSaved, useSavedEvents } from "./state/saves";
 
 export const refreshEvents = () => Promise.all([refreshCatalog(), refreshSaves()]);
+
+export const openSubmission = () => requireAccount(() => navigate("SubmitEvent"), "Sign in to submit an event.");
 
 export function dropEvents(isGone) {
   dropFromCatalog(isGone);

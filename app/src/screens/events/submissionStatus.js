@@ -1,5 +1,9 @@
 const STATUSES = {
-  pending: { tone: "warning", label: "Pending review", explanation: "A moderator will look at it. Until then it isn’t in Events." },
+  pending: {
+    tone: "warning",
+    label: "Pending review",
+    explanation: "A moderator will look at it. Until then it isn’t in Events.",
+  },
   approved: { tone: "success", label: "Approved" },
   rejected: { tone: "danger", label: "Rejected" },
   hidden: { tone: "neutral", label: "Hidden", explanation: "Other students can’t see this event." },

@@ -21,7 +21,9 @@ function Day({ date: { dateString: date, day }, marking }) {
   const selected = date === value;
   return (
     <Touchable
-      label={[date === today && "Today", formatDate(date, "EEEE, MMMM d"), marking?.marked && "has events"].filter(Boolean).join(", ")}
+      label={[date === today && "Today", formatDate(date, "EEEE, MMMM d"), marking?.marked && "has events"]
+        .filter(Boolean)
+        .join(", ")}
       {...{ [SELECTED_STATE]: selected }}
       disabled={date < today}
       onPress={() => onChange(date)}
@@ -29,7 +31,11 @@ function Day({ date: { dateString: date, day }, marking }) {
     >
       <View style={[styles.circle, date === today && styles.today]}>
         {selected && <Gradient style={styles.selection} />}
-        <Text variant={selected || date === today ? "strong" : "body"} color={selected ? "onBrand" : "text"} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={selected || date === today ? "strong" : "body"}
+          color={selected ? "onBrand" : "text"}
+          maxFontSizeMultiplier={1.3}
+        >
           {day}
         </Text>
       </View>
@@ -51,18 +57,42 @@ export default function MonthCalendar({ today, value, onChange, markedIn }) {
   const nextMonth = firstOfMonth(addDays(month, 31));
   const turnTo = (date) => setTurned({ from: value, month: firstOfMonth(date) });
   const marks = useMemo(
-    () => Object.fromEntries([...(markedIn?.(month, addDays(nextMonth, -1)) ?? [])].map((date) => [date, { marked: true }])),
+    () =>
+      Object.fromEntries(
+        [...(markedIn?.(month, addDays(nextMonth, -1)) ?? [])].map((date) => [date, { marked: true }]),
+      ),
     [markedIn, month, nextMonth],
   );
 
   return (
     <View style={styles.card}>
       <Gradient style={styles.band}>
-        <IconButton icon="chevron-back" label="Previous month" color="onBrand" size={19} disabled={month <= today} onPress={() => turnTo(addDays(month, -1))} />
-        <Text role="heading" aria-level={2} aria-live="polite" variant="label" color="onBrand" centered style={styles.share}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          color="onBrand"
+          size={19}
+          disabled={month <= today}
+          onPress={() => turnTo(addDays(month, -1))}
+        />
+        <Text
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant="label"
+          color="onBrand"
+          centered
+          style={styles.share}
+        >
           {formatDate(month, "MMMM yyyy")}
         </Text>
-        <IconButton icon="chevron-forward" label="Next month" color="onBrand" size={19} onPress={() => turnTo(nextMonth)} />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          color="onBrand"
+          size={19}
+          onPress={() => turnTo(nextMonth)}
+        />
       </Gradient>
       <View aria-hidden style={styles.weekdays}>
         {[..."SMTWTFS"].map((letter, index) => (
@@ -72,7 +102,16 @@ export default function MonthCalendar({ today, value, onChange, markedIn }) {
         ))}
       </View>
       <Selection value={{ today, value, onChange }}>
-        <Calendar key={month} current={month} markedDates={marks} hideExtraDays dayComponent={Day} customHeader={NoHeader} theme={SEE_THROUGH} style={styles.grid} />
+        <Calendar
+          key={month}
+          current={month}
+          markedDates={marks}
+          hideExtraDays
+          dayComponent={Day}
+          customHeader={NoHeader}
+          theme={SEE_THROUGH}
+          style={styles.grid}
+        />
       </Selection>
     </View>
   );

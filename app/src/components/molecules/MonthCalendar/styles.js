@@ -8,7 +8,14 @@ export default defineStyles(({ card, colors, scale }) => ({
   grid: { paddingLeft: 0, paddingRight: 0 },
   // Seven days of 44 pt do not fit a 320 pt phone.
   day: { minWidth: 0, alignSelf: "stretch", alignItems: "center", justifyContent: "center", gap: scale(2) },
-  circle: { width: scale(32), height: scale(32), borderRadius: scale(16), overflow: "hidden", alignItems: "center", justifyContent: "center" },
+  circle: {
+    width: scale(32),
+    height: scale(32),
+    borderRadius: scale(16),
+    overflow: "hidden",
+    alignItems: "center",
+    justifyContent: "center",
+  },
   today: { backgroundColor: colors.tint },
   selection: { position: "absolute", inset: 0 },
   dot: { width: scale(5), height: scale(5), borderRadius: scale(3) },

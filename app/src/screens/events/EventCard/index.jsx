@@ -9,7 +9,12 @@ export const openEvent = ({ id }) => navigate("EventDetail", { id });
 
 export function EventThumbnail({ event: { imageUrl }, style }) {
   const styles = useStyles();
-  return <Picture path={imageUrl.startsWith("/media/") ? `${imageUrl}?size=thumb` : imageUrl} style={[styles.thumbnail, style]} />;
+  return (
+    <Picture
+      path={imageUrl.startsWith("/media/") ? `${imageUrl}?size=thumb` : imageUrl}
+      style={[styles.thumbnail, style]}
+    />
+  );
 }
 
 /**

@@ -13,7 +13,9 @@ function Fact({ icon, lines }) {
     <View style={styles.fact}>
       <IconTile icon={icon} />
       <View style={styles.factWords}>
-        <Text variant="strong" selectable>{main}</Text>
+        <Text variant="strong" selectable>
+          {main}
+        </Text>
         {detail && detail !== main ? <Text variant="caption">{detail}</Text> : null}
       </View>
     </View>

@@ -27,7 +27,9 @@ export default function OtherDates({ event, clock: { now, today, timeZone } }) {
           onPress={() => navigation.setParams({ id: other.id })}
         />
       ))}
-      {others.length > shown && <Button variant="text" label="Show more dates" onPress={() => setShown(shown + STEP)} />}
+      {others.length > shown && (
+        <Button variant="text" label="Show more dates" onPress={() => setShown(shown + STEP)} />
+      )}
     </Group>
   );
 }

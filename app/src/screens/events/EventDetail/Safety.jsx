@@ -2,15 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
 import { Button, ButtonRow, Group, Row, Sheet } from "../../../components";
-import { requireAccount, useUser } from "../../../session";
-import { toastError } from "../../../utils/toast";
-import { blockUser, correctCategory, hideEvent } from "../../moderation/store";
+import { useUser } from "../../../session";
+import { blockUser, correctCategory, hideEvent, openReport } from "../../moderation/store";
 import CategoryChoice from "../CategoryChoice";
 import { dropEvents } from "../store";
 
 function ReportAndBlock({ event }) {
   const navigation = useNavigation();
-  const report = () => navigation.navigate("Report", { targetType: "event", targetId: event.id });
 
   async function block() {
     if (await blockUser({ id: event.submitterId, displayName: event.organizer })) navigation.goBack();
@@ -18,8 +16,14 @@ function ReportAndBlock({ event }) {
 
   return (
     <ButtonRow>
-      <Button variant="text" color="secondary" icon="flag-outline" label="Report" onPress={() => requireAccount(report, "Sign in to report an event.")} />
-      <Button variant="text" color="secondary" icon="ban-outline" label="Block submitter" onPress={() => requireAccount(block, "Sign in to block someone.")} />
+      <Button
+        variant="text"
+        color="secondary"
+        icon="flag-outline"
+        label="Report"
+        onPress={() => openReport({ targetType: "event", targetId: event.id })}
+      />
+      <Button variant="text" color="secondary" icon="ban-outline" label="Block submitter" onPress={block} />
     </ButtonRow>
   );
 }
@@ -33,15 +37,20 @@ function ModeratorTools({ event, onChange }) {
     dropEvents(({ id }) => id === event.id);
   }
 
-  function correct(category) {
+  async function correct(category) {
     setChoosing(false);
-    correctCategory(event.id, category).then(onChange, toastError);
+    if (await correctCategory(event.id, category)) onChange();
   }
 
   return (
     <>
       <Group title="Moderator" icon="shield-checkmark-outline">
-        <Row icon="pricetag-outline" title="Correct category" subtitle={EVENT_CATEGORY_LABELS[event.category]} onPress={() => setChoosing(true)} />
+        <Row
+          icon="pricetag-outline"
+          title="Correct category"
+          subtitle={EVENT_CATEGORY_LABELS[event.category]}
+          onPress={() => setChoosing(true)}
+        />
         <Row destructive icon="eye-off-outline" title="Hide event" endIcon={null} onPress={hide} />
       </Group>
       <Sheet visible={choosing} title="Correct category" onClose={() => setChoosing(false)}>

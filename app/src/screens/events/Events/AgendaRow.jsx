@@ -20,7 +20,10 @@ function AgendaRow({ row: { kind, date, count, entries, open }, clock: { now, to
           onPress={() => onToggleFold(date)}
         >
           <Text variant="caption" numberOfLines={1}>
-            {entries.slice(0, 3).map(({ event }) => event.title).join(" · ")}
+            {entries
+              .slice(0, 3)
+              .map(({ event }) => event.title)
+              .join(" · ")}
           </Text>
         </Row>
       </Group>

@@ -16,12 +16,27 @@ const PICK_ICONS = { tonight: "moon-outline", weekend: "sunny-outline" };
 // Each control reads only its own part of the filters, so that a keystroke redraws no chip.
 function Search({ style }) {
   const query = useFilters((filters) => filters.query);
-  return <SearchField label="Search events" value={query} onChangeText={setQuery} maxLength={SEARCH_MAX_LENGTH} style={style} />;
+  return (
+    <SearchField
+      label="Search events"
+      value={query}
+      onChangeText={setQuery}
+      maxLength={SEARCH_MAX_LENGTH}
+      style={style}
+    />
+  );
 }
 
 function PickChip({ pick }) {
   const selected = useFilters((filters) => filters.pick === pick);
-  return <Chip label={QUICK_PICKS[pick].label} icon={selected ? undefined : PICK_ICONS[pick]} selected={selected} onPress={() => togglePick(pick)} />;
+  return (
+    <Chip
+      label={QUICK_PICKS[pick].label}
+      icon={selected ? undefined : PICK_ICONS[pick]}
+      selected={selected}
+      onPress={() => togglePick(pick)}
+    />
+  );
 }
 
 function CategoryChip({ category }) {

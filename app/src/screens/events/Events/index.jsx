@@ -6,14 +6,14 @@ import { requireAccount } from "../../../session";
 import { navigate } from "../../../utils/navigation";
 import { useRefresh } from "../../../utils/useRefresh";
 import { clearFilters, hasFilters, showAllFreeFood, togglePick } from "../state/filters";
-import { refreshEvents } from "../store";
+import { openSubmission, refreshEvents } from "../store";
 import { useClock } from "../useClock";
 import AgendaRow from "./AgendaRow";
 import EventCalendar from "./EventCalendar";
 import FilterBar, { QuickPicks } from "./FilterBar";
 import useStyles from "./styles";
+import { useAgenda } from "./useAgenda";
 
-const submitEvent = () => requireAccount(() => navigate("SubmitEvent"), "Sign in to submit an event.");
 const openSaved = () => requireAccount(() => navigate("SavedEvents"), "Sign in to see your saved events.");
 
 function NothingListed({ filtered, oneDay }) {
@@ -54,7 +54,10 @@ export default function Events() {
     togglePick(null);
     setView(next);
   }, []);
-  const renderRow = useCallback(({ item }) => <AgendaRow row={item} clock={clock} onToggleFold={toggleFold} />, [clock, toggleFold]);
+  const renderRow = useCallback(
+    ({ item }) => <AgendaRow row={item} clock={clock} onToggleFold={toggleFold} />,
+    [clock, toggleFold],
+  );
 
   const header = (
     <View style={styles.header}>
@@ -68,7 +71,12 @@ export default function Events() {
       )}
       {moreWithFood > 0 && (
         <Group>
-          <Row icon="pizza-outline" title={`Show ${moreWithFood} more with free food`} endIcon="add" onPress={showAllFreeFood} />
+          <Row
+            icon="pizza-outline"
+            title={`Show ${moreWithFood} more with free food`}
+            endIcon="add"
+            onPress={showAllFreeFood}
+          />
         </Group>
       )}
     </View>
@@ -79,7 +87,7 @@ export default function Events() {
       title="Events"
       scroll={false}
       toolbar={<FilterBar view={view} onViewChange={changeView} />}
-      footer={<Button icon="add" label="Submit an event" onPress={submitEvent} />}
+      footer={<Button icon="add" label="Submit an event" onPress={openSubmission} />}
     >
       <List
         ref={list}

@@ -16,13 +16,19 @@ export function useAgenda(clock, date) {
   const [openDates, setOpenDates] = useState([]);
   usePreparedSearch(entries);
 
-  const { matching, alsoFreeFood } = useMemo(() => applyFilters(entries ?? [], filters, clock), [entries, filters, clock]);
+  const { matching, alsoFreeFood } = useMemo(
+    () => applyFilters(entries ?? [], filters, clock),
+    [entries, filters, clock],
+  );
 
   const listed = useMemo(() => {
     const searching = Boolean(filters.query.trim());
     const inView = (some) => (date ? entriesOn(some, date) : searching ? firstOfEachSeries(some) : some);
     const days = groupByDay(inView(matching), date ?? clock.today);
-    return { rows: agendaRows(days, { columns, openDates, folds: !searching }), moreWithFood: inView(alsoFreeFood).length };
+    return {
+      rows: agendaRows(days, { columns, openDates, folds: !searching }),
+      moreWithFood: inView(alsoFreeFood).length,
+    };
   }, [matching, alsoFreeFood, filters.query, date, clock.today, columns, openDates]);
 
   const toggleFold = useCallback(

@@ -42,7 +42,13 @@ export default function MySubmissions({ navigation }) {
             onReuse={() => navigation.navigate("SubmitEvent", { from: item.id })}
           />
         )}
-        empty={<EmptyState icon="paper-plane-outline" title="No submissions yet" message="Hosting something? Submit it, and follow its review here." />}
+        empty={
+          <EmptyState
+            icon="paper-plane-outline"
+            title="No submissions yet"
+            message="Hosting something? Submit it, and follow its review here."
+          />
+        }
       />
     </Screen>
   );

@@ -27,7 +27,9 @@ export default function SavedEvents() {
         status={status}
         data={events}
         columns={columns}
-        renderItem={({ item }) => <EventCard event={item} when={formatWhen(item, today, timeZone)} live={isTimed(item) && isLive(item, now)} />}
+        renderItem={({ item }) => (
+          <EventCard event={item} when={formatWhen(item, today, timeZone)} live={isTimed(item) && isLive(item, now)} />
+        )}
         ListHeaderComponent={
           <Group style={styles.feed}>
             <Row

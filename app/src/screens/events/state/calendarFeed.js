@@ -9,7 +9,8 @@ export const useCalendarFeed = createPersistedStore("calendarFeed", () => ({ fee
 export async function refreshCalendarFeed() {
   const known = useCalendarFeed.getState().feed;
   const feed = await fetchCalendarFeed();
-  if (useCalendarFeed.getState().feed === known && feed.createdAt !== known.createdAt) useCalendarFeed.setState({ feed });
+  if (useCalendarFeed.getState().feed === known && feed.createdAt !== known.createdAt)
+    useCalendarFeed.setState({ feed });
 }
 
 export async function renewCalendarFeed() {

@@ -19,7 +19,8 @@ async function fetchChangedMonths() {
   const versions = await fetchMonthVersions();
   const known = useCatalog.getState().months;
   const loads = versions.map(
-    ({ month, version }) => known?.find((held) => held.month === month && held.version === version) ?? fetchMonth(month),
+    ({ month, version }) =>
+      known?.find((held) => held.month === month && held.version === version) ?? fetchMonth(month),
   );
   // On a first visit, today is shown without waiting for the months after it.
   const showFirst = async () => !known && loads.length > 1 && keep([await loads[0]]);

@@ -17,6 +17,8 @@ export const showAllFreeFood = () => useFilters.setState({ allFreeFood: true });
 
 export const toggleCategory = (category) =>
   useFilters.setState(({ categories, allFreeFood }) => ({
-    categories: categories.includes(category) ? categories.filter((other) => other !== category) : [...categories, category],
+    categories: categories.includes(category)
+      ? categories.filter((other) => other !== category)
+      : [...categories, category],
     allFreeFood: allFreeFood && category !== "free_food",
   }));

@@ -77,7 +77,9 @@ export function useReminderUpdates() {
 
 async function setEnabled(enabled) {
   if (enabled && !(await getNotifications().requestPermission())) {
-    toast("Notifications are off for Belltower.", { action: { label: "Settings", onPress: () => Linking.openSettings() } });
+    toast("Notifications are off for Belltower.", {
+      action: { label: "Settings", onPress: () => Linking.openSettings() },
+    });
   } else {
     useReminders.setState({ enabled });
   }

@@ -29,7 +29,8 @@ export const refreshSaves = () =>
     if (saved) useSaves.setState({ saved });
   });
 
-const changeSaved = (change) => useSaves.setState(({ saved }) => ({ saved: { events: change(saved.events), tag: null } }));
+const changeSaved = (change) =>
+  useSaves.setState(({ saved }) => ({ saved: { events: change(saved.events), tag: null } }));
 
 export function dropFromSaves(isGone) {
   if (useSaves.getState().saved.events.some(isGone)) changeSaved((events) => events.filter((event) => !isGone(event)));

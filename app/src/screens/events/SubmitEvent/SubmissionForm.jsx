@@ -1,0 +1,135 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Controller } from "react-hook-form";
+import { EVENT_LIMITS } from "../../../../../domain/events";
+import { submissionSchema } from "../../../../../domain/schemas/events";
+import { Banner, Button, FieldError, FormField, Screen, SectionCard, Text } from "../../../components";
+import PhotoField from "../../../components/molecules/PhotoField/PhotoField";
+import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
+import { toast } from "../../../utils/toast";
+import { submitEvent } from "../api";
+import CategoryChoice from "../CategoryChoice";
+import { useClock } from "../useClock";
+import { movedEnd, startingValues, toSubmission } from "./formValues";
+import MomentField from "./MomentField";
+
+/** Binds any control to the form. The child gets `{ value, onChange, error }`. */
+function Bound({ form, name, children }) {
+  return (
+    <Controller
+      control={form.control}
+      name={name}
+      render={({ field: { value, onChange }, fieldState }) =>
+        children({ value, onChange, error: fieldState.error?.message })
+      }
+    />
+  );
+}
+
+export default function SubmissionForm({ earlier }) {
+  const navigation = useNavigation();
+  const clock = useClock();
+  const [defaultValues] = useState(() => startingValues(earlier, clock));
+  const [uploading, setUploading] = useState(false);
+
+  const form = useSchemaForm({
+    schema: submissionSchema,
+    defaultValues,
+    toInput: toSubmission,
+    async onSubmit(submission) {
+      await submitEvent(submission);
+      toast("Pending review. We’ll email you the decision.");
+      navigation.popTo("MySubmissions");
+    },
+  });
+  const { errors, isSubmitted } = form.formState;
+
+  function moveStart(start) {
+    const options = { shouldDirty: true, shouldValidate: isSubmitted };
+    const end = movedEnd(form.getValues(), start);
+    form.setValue("start", start, options);
+    form.setValue("end", end, options);
+  }
+
+  const footer = (
+    <>
+      <Banner
+        tone="danger"
+        message={form.formError ?? (Object.keys(errors).length > 0 && "Check the fields marked in red.")}
+      />
+      <Button
+        icon="paper-plane-outline"
+        label="Submit for review"
+        loading={form.submitting}
+        disabled={uploading}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Submit an event" footer={footer}>
+      <SectionCard>
+        <FormField form={form} name="title" label="Title" placeholder="Trivia night" limit={EVENT_LIMITS.title.max} />
+        <FormField
+          form={form}
+          name="location"
+          label="Location"
+          placeholder="Building and room"
+          limit={EVENT_LIMITS.location.max}
+        />
+      </SectionCard>
+      <SectionCard>
+        <Bound form={form} name="start">
+          {(field) => <MomentField name="Start" clock={clock} {...field} onChange={moveStart} />}
+        </Bound>
+        <Bound form={form} name="end">
+          {(field) => <MomentField name="End" clock={clock} {...field} />}
+        </Bound>
+        <Text variant="caption">Times are campus time.</Text>
+      </SectionCard>
+      <Bound form={form} name="category">
+        {({ error, ...field }) => (
+          <SectionCard title="Category">
+            <FieldError message={error} />
+            <CategoryChoice {...field} />
+          </SectionCard>
+        )}
+      </Bound>
+      <SectionCard>
+        <FormField
+          form={form}
+          name="description"
+          label="Description"
+          placeholder="What happens, who it’s for, and what to bring"
+          multiline
+          limit={EVENT_LIMITS.description.max}
+        />
+        <FormField
+          form={form}
+          name="linkUrl"
+          label="Link (optional)"
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Bound form={form} name="photoKey">
+          {({ value, onChange, error }) => (
+            <PhotoField
+              label="Photo (optional)"
+              hint="Without one, your event gets a picture that suits it."
+              value={value ? [value] : []}
+              onChange={([key = null]) => onChange(key)}
+              onBusyChange={setUploading}
+              error={error}
+            />
+          )}
+        </Bound>
+      </SectionCard>
+      <Text variant="caption" centered>
+        A moderator reviews each event. Once it’s published, it shows your display name.
+      </Text>
+    </Screen>
+  );
+}
