@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { thumbnailPath } from "../../../../../domain/photos";
 import { AccentCard, IconText, Picture, Text } from "../../../components";
 import { navigate } from "../../../utils/navigation";
 import EventPills from "./EventPills";
@@ -7,14 +8,11 @@ import useStyles from "./styles";
 
 export const openEvent = ({ id }) => navigate("EventDetail", { id });
 
-export function EventThumbnail({ event: { imageUrl }, style }) {
+export const thumbnailOf = ({ imageUrl }) => imageUrl.replace(/^\/media\/(.+)/, (_, key) => thumbnailPath(key));
+
+export function EventThumbnail({ event, style }) {
   const styles = useStyles();
-  return (
-    <Picture
-      path={imageUrl.startsWith("/media/") ? `${imageUrl}?size=thumb` : imageUrl}
-      style={[styles.thumbnail, style]}
-    />
-  );
+  return <Picture path={thumbnailOf(event)} style={[styles.thumbnail, style]} />;
 }
 
 /**

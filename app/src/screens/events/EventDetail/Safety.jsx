@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
-import { Button, ButtonRow, Group, Row, Sheet } from "../../../components";
+import { Button, ButtonRow, Chip, ChipRow, Group, Row, Sheet } from "../../../components";
 import { useUser } from "../../../session";
 import { blockUser, correctCategory, hideEvent, openReport } from "../../moderation/store";
-import CategoryChoice from "../CategoryChoice";
 import { dropEvents } from "../store";
 
 function ReportAndBlock({ event }) {
@@ -54,7 +53,16 @@ function ModeratorTools({ event, onChange }) {
         <Row destructive icon="eye-off-outline" title="Hide event" endIcon={null} onPress={hide} />
       </Group>
       <Sheet visible={choosing} title="Correct category" onClose={() => setChoosing(false)}>
-        <CategoryChoice value={event.category} onChange={correct} />
+        <ChipRow wrap label="Category">
+          {Object.entries(EVENT_CATEGORY_LABELS).map(([category, label]) => (
+            <Chip
+              key={category}
+              label={label}
+              selected={category === event.category}
+              onPress={() => correct(category)}
+            />
+          ))}
+        </ChipRow>
       </Sheet>
     </>
   );

@@ -3,6 +3,7 @@ import { Banner, Button, IconButton, LoadState, Picture, Screen, SectionCard, Te
 import { share } from "../../../utils/share";
 import { useRefresh } from "../../../utils/useRefresh";
 import { linkTo } from "../../campus/store";
+import { thumbnailOf } from "../EventCard";
 import EventPills from "../EventCard/EventPills";
 import { loadEvent, setSaved, useHeldEvent, useIsSaved } from "../store";
 import { statusOf } from "../submissionStatus";
@@ -60,7 +61,7 @@ export default function EventDetail({ route }) {
       title="Event"
       status={status}
       right={published && <IconButton variant="header" icon="share-outline" label="Share" onPress={shareEvent} />}
-      hero={<Picture path={event.imageUrl} style={styles.picture} />}
+      hero={<Picture path={event.imageUrl} fallbackPath={thumbnailOf(event)} style={styles.picture} />}
       footer={published && <SaveToggle event={event} />}
     >
       <Notice event={event} now={clock.now} />
@@ -71,8 +72,8 @@ export default function EventDetail({ route }) {
         <EventPills event={event} live={isTimed(event) && isLive(event, clock.now)} />
         <Facts event={event} clock={clock} />
       </SectionCard>
-      {event.description ? <Description text={event.description} /> : null}
       <Links event={event} now={clock.now} />
+      {event.description ? <Description text={event.description} /> : null}
       <OtherDates event={event} clock={clock} />
       <Safety event={event} onChange={status.reload} />
     </Screen>

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Controller } from "react-hook-form";
+import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
 import { EVENT_LIMITS } from "../../../../../domain/events";
 import { submissionSchema } from "../../../../../domain/schemas/events";
-import { Banner, Button, FieldError, FormField, Screen, SectionCard, Text } from "../../../components";
+import { Banner, Button, ChipField, FormField, Screen, SectionCard, Text } from "../../../components";
 import PhotoField from "../../../components/molecules/PhotoField/PhotoField";
 import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
 import { toast } from "../../../utils/toast";
 import { submitEvent } from "../api";
-import CategoryChoice from "../CategoryChoice";
 import { useClock } from "../useClock";
 import { movedEnd, startingValues, toSubmission } from "./formValues";
 import MomentField from "./MomentField";
@@ -88,14 +88,9 @@ export default function SubmissionForm({ earlier }) {
         </Bound>
         <Text variant="caption">Times are campus time.</Text>
       </SectionCard>
-      <Bound form={form} name="category">
-        {({ error, ...field }) => (
-          <SectionCard title="Category">
-            <FieldError message={error} />
-            <CategoryChoice {...field} />
-          </SectionCard>
-        )}
-      </Bound>
+      <SectionCard>
+        <ChipField form={form} name="category" label="Category" choices={EVENT_CATEGORY_LABELS} />
+      </SectionCard>
       <SectionCard>
         <FormField
           form={form}

@@ -1,21 +1,26 @@
 import { View } from "react-native";
 import { IconText, Picture, Pill, Text, Touchable } from "../../../components";
+import { useTheme } from "../../../theme";
 import { openEvent } from "../../events/EventCard";
 import SaveButton from "../../events/EventCard/SaveButton";
 import useStyles from "./styles";
 
-export default function FeatureCard({ event, when, live, style }) {
+/** @param {boolean} inStrip - Narrower, so that the next card shows, and as tall as its neighbors */
+export default function FeatureCard({ event, when, live, inStrip }) {
   const styles = useStyles();
+  const { wide, largeText } = useTheme();
   return (
-    <View style={[styles.feature, style]}>
+    <View style={[styles.feature, inStrip && styles.peeking]}>
       <Touchable onPress={() => openEvent(event)} style={styles.featureBody}>
         <Picture path={event.imageUrl} style={styles.featurePicture} />
         <View style={styles.featureWords}>
-          <Text variant="title" numberOfLines={2}>
+          <Text variant={inStrip ? "heading" : "title"} numberOfLines={inStrip && !wide && !largeText ? 1 : 3}>
             {event.title}
           </Text>
           <View style={styles.featureFacts}>
-            <IconText icon="time-outline">{when}</IconText>
+            <IconText icon="time-outline" style={styles.featureTime}>
+              {when}
+            </IconText>
             {event.location ? (
               <IconText icon="location-outline" numberOfLines={1}>
                 {event.location}

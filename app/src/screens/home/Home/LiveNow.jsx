@@ -41,7 +41,6 @@ function OngoingTile({ event, when }) {
 }
 
 export default function LiveNow({ timed, ongoing, clock: { today, timeZone } }) {
-  const styles = useStyles();
   if (timed.length + ongoing.length === 0) return null;
   const shown = (event) => ({ event, when: formatRemaining(event, today, timeZone) });
 
@@ -49,7 +48,7 @@ export default function LiveNow({ timed, ongoing, clock: { today, timeZone } }) 
     <Section title="Live now" note={formatDate(today, "EEEE, MMMM d")}>
       {timed.length === 1 && <FeatureCard live {...shown(timed[0])} />}
       {timed.length > 1 && (
-        <Strip events={timed} renderEvent={(event) => <FeatureCard live {...shown(event)} style={styles.peeking} />} />
+        <Strip events={timed} renderEvent={(event) => <FeatureCard live {...shown(event)} inStrip />} />
       )}
       {ongoing.length > 0 && <Strip events={ongoing} renderEvent={(event) => <OngoingTile {...shown(event)} />} />}
     </Section>

@@ -13,7 +13,8 @@ export default defineStyles(({ card, colors, contentWidth, gap, gutter, largeTex
   featureBody: wide ? { flexDirection: "row", alignItems: "center" } : { flexGrow: 1 },
   featurePicture: { width: wide ? "50%" : "100%", aspectRatio: 2 },
   featureWords: { flexShrink: 1, gap: scale(4), padding: scale(wide ? 18 : 12) },
-  featureFacts: { flexDirection: "row", flexWrap: "wrap", columnGap: gap, rowGap: scale(2) },
+  featureFacts: { flexDirection: wide || largeText ? "column" : "row", columnGap: gap, rowGap: scale(4) },
+  featureTime: { flexShrink: 0 },
   featurePills: { position: "absolute", top: gap, left: gap, flexDirection: "row", gap: scale(5) },
   featureSave: { position: "absolute", top: scale(6), right: scale(6), backgroundColor: colors.card },
 

@@ -1,0 +1,16 @@
+import { defineStyles } from "../../../theme";
+
+export default defineStyles(({ colors, scale }) => ({
+  field: { gap: scale(6) },
+  openers: { flexDirection: "row", flexWrap: "wrap", gap: scale(8) },
+  opener: {
+    flexGrow: 1,
+    flexBasis: scale(130),
+    justifyContent: "center",
+    padding: scale(12),
+    borderWidth: 1,
+    borderColor: colors.fieldOutline,
+    borderRadius: scale(10),
+  },
+  faulty: { borderColor: colors.danger },
+}));
