@@ -43,11 +43,18 @@ export function arrangeMeal(dishes, { diets, calories, avoid }) {
   };
 }
 
-/** Maps each dish's key to its servings, soonest first. Brunch, listed under two meals, is one serving. */
-export function servingsByDish(items) {
-  const inOrder = [...items].sort(
-    (a, b) => (a.date > b.date) - (a.date < b.date) || MEAL_IDS.indexOf(a.meal) - MEAL_IDS.indexOf(b.meal),
-  );
+/**
+ * Maps each dish's key to its servings. The one to go to comes first: the soonest from the `meal` being served `today`,
+ * at the student's own hall if it ties. Meals that are over come last. Brunch, listed under two meals, is one serving.
+ */
+export function servingsByDish(items, { today, meal, hallId }) {
+  const timeOf = (date, mealId) => `${date} ${MEAL_IDS.indexOf(mealId)}`;
+  const rankOf = (dish) => {
+    const time = timeOf(dish.date, dish.meal);
+    return `${Number(time < timeOf(today, meal))} ${time} ${Number(dish.hallId !== hallId)}`;
+  };
+  const byRank = grouped(items, rankOf);
+  const inOrder = [...byRank.keys()].sort().flatMap((rank) => byRank.get(rank));
   const sittings = grouped(inOrder, (dish) => [dishKey(dish.name), dish.date, dish.hallId, mealNameOf(dish)].join());
   return grouped(
     [...sittings.values()].map(([first]) => first),

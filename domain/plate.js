@@ -17,7 +17,7 @@ import { tastiestPlate } from "./plateTaste.js";
  * @param {string[]} [options.diets] Ids from `DIETS` that every dish must suit.
  * @param {string[]} [options.avoid] Ids from `ALLERGENS`. With any, dishes of unknown allergens stay off too.
  * @param {object[]} [options.keep] Dishes of the menu that the plate must have.
- * @param {object[][]} [options.except] Plates not to give again.
+ * @param {object[][]} [options.except] Plates not to give again, the latest last.
  */
 export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = [], keep = [], except = [] } = {}) {
   const target = PLATE_GOALS.find(({ id }) => id === goal);
@@ -29,7 +29,8 @@ export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = []
   const keptKeys = new Set(kept.map(({ key }) => key));
   if (keptKeys.size < keep.length) return null;
 
-  const shown = new Set(except.map((plate) => signature(plate.map(({ name }) => dishKey(name)))));
+  const shownKeys = except.map((plate) => plate.map(({ name }) => dishKey(name)));
+  const shown = new Set(shownKeys.map(signature));
   const problem = {
     kept,
     candidates: candidatesFrom(menuItems.filter(allowed)).filter(({ key }) => !keptKeys.has(key)),
@@ -39,7 +40,7 @@ export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = []
 
   const anyPlate = findAnyPlate(problem);
   if (!anyPlate) return null;
-  return tastiestPlate(problem, anyPlate, seed)
+  return tastiestPlate(problem, anyPlate, { seed, lastKeys: shownKeys.at(-1) ?? [] })
     .sort((a, b) => PLATE_PARTS.indexOf(a.part) - PLATE_PARTS.indexOf(b.part) || b.kcal - a.kcal)
     .map(({ dish }) => dish);
 }

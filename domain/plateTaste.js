@@ -1,5 +1,6 @@
 // Among the plates that meet a goal, picks one that a person would put together: a main, a vegetable or fruit, and
 // one starch. Each departure from that has a cost, and the cheapest plate wins. No cost is negative.
+import { veganCaveat } from "./diets.js";
 import { readDishName } from "./dishParts.js";
 import { PROTEIN_KINDS } from "./foodWords.js";
 import { PLATE_SIZES, meetsRules } from "./plateGoals.js";
@@ -8,8 +9,10 @@ const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, 
 const COST_OF_REPEAT = { main: 3.5, vegetable: 0.6, fruit: 2.5, starch: 10, side: 1.5, dessert: 9 };
 const COST = {
   chance: 2,
+  onLastPlate: 1.5,
   slightMain: 1.5,
   mouthful: 1.5,
+  doubtfulVeganTag: 2,
   plainBread: 2.5,
   friesOrBarePasta: 0.8,
   meatOnTheSide: 1.5,
@@ -39,7 +42,7 @@ function chance(seed, key) {
   return ((hash ^ (hash >>> 13)) >>> 0) / 2 ** 32;
 }
 
-function withTaste(candidate, seed) {
+function withTaste(candidate, { seed, lastKeys }) {
   const { key, part, isMain, kcal, proteinG, dish } = candidate;
   const name = readDishName(dish.name);
   const kind = name.head?.kind;
@@ -47,8 +50,10 @@ function withTaste(candidate, seed) {
   const cost =
     COST_OF_PART[part] +
     COST.chance * chance(seed, key) +
+    (lastKeys.includes(key) ? COST.onLastPlate : 0) +
     (isMain && (kcal < 120 || proteinG < 6 || kind === "pulse") ? COST.slightMain : 0) +
     (kcal < (part === "vegetable" || part === "fruit" ? 20 : 45) ? COST.mouthful : 0) +
+    (veganCaveat(dish) ? COST.doubtfulVeganTag : 0) +
     (kind === "bread" ? COST.plainBread : 0) +
     (part === "starch" && FRIES_OR_BARE_PASTA.test(key) ? COST.friesOrBarePasta : 0);
   const meatSide = part === "side" && kind !== "soup" && name.foods.some((food) => PROTEIN_KINDS.includes(food.kind));
@@ -89,9 +94,12 @@ const adding = (draft, next) => ({
   proteinG: draft.proteinG + next.proteinG,
 });
 
-/** The best plate that can be found, starting from a `fallback` that is known to meet the goal. */
-export function tastiestPlate({ kept, candidates, rules, isNew }, fallback, seed) {
-  const taste = (list) => list.map((candidate) => withTaste(candidate, seed));
+/**
+ * The best plate that can be found, starting from a `fallback` that is known to meet the goal.
+ * `variety` is the `seed`, and `lastKeys`: the dishes on the plate before, which a shuffle should move on from.
+ */
+export function tastiestPlate({ kept, candidates, rules, isNew }, fallback, variety) {
+  const taste = (list) => list.map((candidate) => withTaste(candidate, variety));
   const finished = (draft) => ({ plate: draft.plate, cost: draft.cost + costOfGaps(draft.plate, draft.kcal) });
   const ranked = taste(candidates).sort((a, b) => a.cost - b.cost);
   const [{ max: mostKcal }] = rules;

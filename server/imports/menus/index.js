@@ -1,3 +1,4 @@
+import { env } from "node:process";
 import { download } from "../download.js";
 import { FeedError } from "../FeedError.js";
 import * as campusdish from "./campusdish.js";
@@ -52,7 +53,7 @@ export async function fetchMenus(hall, { dates, signal }) {
 
 function keyHeader({ keyVariable }) {
   if (!keyVariable) return {};
-  const key = process.env[keyVariable];
+  const key = env[keyVariable];
   if (!key) throw new FeedError(`Set ${keyVariable} in the environment to the key that the dining vendor gave you.`);
   return { "Api-Key": key };
 }

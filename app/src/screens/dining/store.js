@@ -3,7 +3,8 @@ import { useShallow } from "zustand/react/shallow";
 import { allergenWarning } from "../../../../domain/allergens";
 import { CALORIE_SCALE } from "../../../../domain/diets";
 import { dishKey } from "../../../../domain/dishParts";
-import { MENU_DAYS } from "../../../../domain/meals";
+import { currentMeal } from "../../../../domain/hallHours";
+import { MEAL_IDS, MENU_DAYS } from "../../../../domain/meals";
 import { mealNameOf, servingsByDish } from "../../../../domain/menu";
 import { PLATE_GOALS } from "../../../../domain/plateGoals";
 import { campusDate, datesFrom, MINUTE } from "../../../../domain/time";
@@ -73,12 +74,17 @@ export const useMenu = (date) => useMenuCache((cache) => menuIn(cache, date));
 /** The week's `servings` by dish key, and `hallName(id)`. */
 export function useWeek(today) {
   const menus = useMenuCache(useShallow((cache) => weekFrom(today).flatMap((date) => menuIn(cache, date) ?? [])));
+  const meal = currentMeal([], useNow(), useTimeZone());
+  const hallId = useDiningChoices((choices) => choices.hallId);
   return useMemo(
     () => ({
-      servings: servingsByDish(menus.flatMap(({ items }) => items)),
+      servings: servingsByDish(
+        menus.flatMap(({ items }) => items),
+        { today, meal, hallId },
+      ),
       hallName: (id) => hallNameIn(menus, id),
     }),
-    [menus],
+    [menus, today, meal, hallId],
   );
 }
 
@@ -127,17 +133,17 @@ export async function refreshDayThenWeek(date) {
  * `where` reads "Lunch · Commons", `warning` is set when it has an avoided allergen, and `params` open DishDetail.
  */
 export function useFavoritesOn(today) {
-  const favorites = useDiningChoices((choices) => choices.favorites);
-  const avoid = useDiningChoices((choices) => choices.avoid);
+  const { favorites, avoid, hallId } = useDiningChoices();
   const menu = useMenuCache((cache) => (favorites.length > 0 ? menuIn(cache, today) : undefined));
   useRefresh(() => refreshDay(today), { key: today, enabled: favorites.length > 0 });
 
   return useMemo(() => {
     const keys = new Set(favorites.map(dishKey));
-    const served = servingsByDish(menu?.items.filter(({ name }) => keys.has(dishKey(name))) ?? []);
+    const items = menu?.items.filter(({ name }) => keys.has(dishKey(name))) ?? [];
+    const served = servingsByDish(items, { today, meal: MEAL_IDS[0], hallId });
     return [...served.values()].map((servings) => {
       const [dish] = servings;
-      const meals = servings.filter(({ hallId }) => hallId === dish.hallId).map(mealNameOf);
+      const meals = servings.filter((serving) => serving.hallId === dish.hallId).map(mealNameOf);
       return {
         name: dish.name,
         kcal: dish.kcal,
@@ -146,5 +152,5 @@ export function useFavoritesOn(today) {
         params: { date: dish.date, id: dish.id },
       };
     });
-  }, [avoid, favorites, menu]);
+  }, [avoid, favorites, hallId, menu, today]);
 }

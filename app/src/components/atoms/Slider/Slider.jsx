@@ -11,8 +11,18 @@ const STEPS_BY_KEY = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, 
  * @param {string} valueText - The value in words, shown beside the label and read out
  * @param {{min: number, max: number, step: number}} scale
  * @param {number} lowest - Where the thumb stops, when that is short of the scale's end; likewise `highest`
+ * @param {boolean} isFloor - Colors the track above the thumb, since that is the part chosen
  */
-export default function Slider({ label, value, valueText, scale, lowest = scale.min, highest = scale.max, onChange }) {
+export default function Slider({
+  label,
+  value,
+  valueText,
+  scale,
+  lowest = scale.min,
+  highest = scale.max,
+  isFloor,
+  onChange,
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const change = (wanted) => onChange(Math.min(Math.max(wanted, lowest), highest));
@@ -50,8 +60,8 @@ export default function Slider({ label, value, valueText, scale, lowest = scale.
         // The library refuses limits that leave the thumb no room.
         {...(lowest < highest ? { lowerLimit: lowest, upperLimit: highest } : { disabled: true })}
         onValueChange={change}
-        minimumTrackTintColor={colors.action}
-        maximumTrackTintColor={colors.fieldOutline}
+        minimumTrackTintColor={isFloor ? colors.outline : colors.action}
+        maximumTrackTintColor={isFloor ? colors.action : colors.outline}
         thumbTintColor={colors.action}
         style={styles.slider}
       />

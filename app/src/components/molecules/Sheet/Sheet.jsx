@@ -47,6 +47,8 @@ function OpenSheet({ title, guarded = false, onClose, footer, children }) {
       // The library also reports the slide out that follows unmounting, when the owner already knows.
       onDismiss={() => sheet.current && onClose()}
       accessible={false}
+      // Only an upright drag moves the sheet, so that a slider inside it gets the sideways ones.
+      activeOffsetY={[-12, 12]}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top}

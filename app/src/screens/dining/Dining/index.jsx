@@ -34,15 +34,20 @@ export default function Dining() {
   const isServed = dishes.length > 0;
   const age = isServed && staleAge(dishes[0].fetchedAt, now);
   const sittingKey = [hall?.id, date, meal].join();
+  const plateSheet = `plate for ${sittingKey}`;
+
+  function buildPlate() {
+    // Picking the meal stops the clock from moving on to the next one under the open sheet.
+    pick({ meal });
+    setOpenSheet(plateSheet);
+  }
 
   return (
     <Screen
       title="Dining"
       status={status}
       contentStyle={styles.content}
-      footer={
-        isServed && <Button label="Build a plate" icon="restaurant-outline" onPress={() => setOpenSheet("plate")} />
-      }
+      footer={isServed && <Button label="Build a plate" icon="restaurant-outline" onPress={buildPlate} />}
     >
       <HallBar sitting={sitting} />
       <DateStrip sitting={sitting} />
@@ -53,7 +58,7 @@ export default function Dining() {
           <Banner tone="warning" message={MENU_DISCLAIMER} />
           <Banner tone="neutral" icon="time-outline" message={age && `This menu was last updated ${age} ago.`} />
           <Stations key={sittingKey} arranged={arranged} />
-          {openSheet === "plate" && <PlateSheet key={`plate ${sittingKey}`} sitting={sitting} onClose={closeSheet} />}
+          {openSheet === plateSheet && <PlateSheet sitting={sitting} onClose={closeSheet} />}
         </>
       ) : (
         <LoadState status={sitting.loaded ? undefined : status}>

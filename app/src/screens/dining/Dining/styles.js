@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ card, gap, gutter, radius, scale }) => ({
+export default defineStyles(({ card, gap, gutter, largeText, radius, scale }) => ({
   content: { paddingTop: gap },
   hallBar: { flexDirection: "row", alignItems: "center", gap },
   hall: { flex: 1, justifyContent: "center", paddingLeft: scale(2) },
@@ -10,7 +10,14 @@ export default defineStyles(({ card, gap, gutter, radius, scale }) => ({
   // The scroller reaches past its place on every side, or it would clip the cards' shadows.
   dateScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter, marginVertical: -scale(8) },
   dates: { flexGrow: 1, gap: scale(5), paddingHorizontal: gutter, paddingVertical: scale(8) },
-  date: { ...card, flexGrow: 1, alignItems: "center", paddingVertical: scale(6), paddingHorizontal: scale(3) },
+  date: {
+    ...card,
+    flexGrow: 1,
+    flexBasis: largeText ? "auto" : 0,
+    alignItems: "center",
+    paddingVertical: scale(6),
+    paddingHorizontal: scale(3),
+  },
   selectedDate: { position: "absolute", inset: 0, borderRadius: radius },
   weekday: { fontSize: scale(12) },
   chips: { marginVertical: -scale(4) },

@@ -4,6 +4,7 @@ import { MENU_DISCLAIMER, mealNameOf } from "../../../../../domain/menu";
 import { formatAmount } from "../../../../../domain/nutrients";
 import { formatDay } from "../../../../../domain/time";
 import { Banner, Button, EmptyState, IconText, LoadState, Pill, Screen, SectionCard, Text } from "../../../components";
+import { useTheme } from "../../../theme";
 import { openTab } from "../../../utils/navigation";
 import { useRefresh } from "../../../utils/useRefresh";
 import DishPills from "../DishRow/DishPills";
@@ -67,6 +68,7 @@ function FavoriteButton({ name }) {
 
 export default function DishDetail({ route }) {
   const styles = useStyles();
+  const { wide } = useTheme();
   const { date, id } = route.params;
   const menu = useMenu(date);
   const status = useRefresh(() => refreshDayThenWeek(date), { key: date });
@@ -86,6 +88,11 @@ export default function DishDetail({ route }) {
     );
   }
 
+  const ingredients = (
+    <SectionCard title="Ingredients">
+      <Text selectable>{dish.ingredients || "Ingredients not provided"}</Text>
+    </SectionCard>
+  );
   return (
     <Screen title="Dish" status={status} footer={<FavoriteButton name={dish.name} />}>
       <View style={styles.columns}>
@@ -93,17 +100,16 @@ export default function DishDetail({ route }) {
           <Summary dish={dish} hall={menu.halls.find((hall) => hall.id === dish.hallId)} />
           <SectionCard title="Allergens">
             <Allergens allergens={dish.allergens} />
-            <Banner tone="warning" message={MENU_DISCLAIMER} />
           </SectionCard>
+          <Banner tone="warning" message={MENU_DISCLAIMER} />
+          {wide && ingredients}
         </View>
         <View style={styles.column}>
           <Banner message={dish.part === "batch" && "Dining’s numbers look too large for one serving."} />
           <NutritionLabel dish={dish} />
         </View>
       </View>
-      <SectionCard title="Ingredients">
-        <Text selectable>{dish.ingredients || "Ingredients not provided"}</Text>
-      </SectionCard>
+      {!wide && ingredients}
       <OtherServings dish={dish} />
     </Screen>
   );

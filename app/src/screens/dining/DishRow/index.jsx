@@ -34,7 +34,9 @@ function DishRow({ dish, note, warningsOnly, style }) {
           )}
           <DishPills dish={dish} warningsOnly={warningsOnly} />
         </View>
-        <Text variant="caption">{note ?? macrosOf(dish).join(" · ")}</Text>
+        <Text variant="caption" style={styles.note}>
+          {note ?? macrosOf(dish).join(" · ")}
+        </Text>
       </View>
       <View style={styles.energy}>
         <Text variant="heading">{formatAmount(dish, "kcal")}</Text>

@@ -10,6 +10,7 @@ function CalorieRange() {
   return (
     <View>
       <Slider
+        isFloor
         label="Minimum calories"
         value={min}
         valueText={`${min} kcal`}

@@ -27,7 +27,7 @@ export default function MacroBar({ amounts }) {
         {macros.map(({ key, label, backgroundColor }) => (
           <View key={key} style={styles.entry}>
             <View style={[styles.dot, { backgroundColor }]} />
-            <Text variant="caption" color="text">
+            <Text variant="caption" color="text" style={styles.amount}>
               {label} {formatAmount(amounts, key, "g")}
             </Text>
           </View>

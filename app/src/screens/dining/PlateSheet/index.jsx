@@ -5,9 +5,10 @@ import { DIETS } from "../../../../../domain/diets";
 import { MENU_DISCLAIMER, mealNameOf } from "../../../../../domain/menu";
 import { PLATE_GOALS } from "../../../../../domain/plateGoals";
 import { formatDay } from "../../../../../domain/time";
-import { Banner, Button, Chip, ChipRow, EmptyState, Group, IconButton, IconText, Sheet } from "../../../components";
+import { Banner, Button, EmptyState, Group, IconButton, IconText, Sheet } from "../../../components";
 import DishRow from "../DishRow";
 import { useDiningChoices } from "../store";
+import GoalPicker from "./GoalPicker";
 import PlateTotals from "./PlateTotals";
 import useStyles from "./styles";
 import { usePlate } from "./usePlate";
@@ -66,12 +67,8 @@ export default function PlateSheet({ sitting: { dishes, meal, date, today }, onC
         )
       }
     >
-      <View style={styles.goal}>
-        <ChipRow wrap label="Goal">
-          {PLATE_GOALS.map(({ id, label }) => (
-            <Chip key={id} label={label} icon="" selected={id === goal} onPress={() => chooseGoal(id)} />
-          ))}
-        </ChipRow>
+      <GoalPicker goal={goal} onChange={chooseGoal} />
+      <View style={styles.terms}>
         <IconText icon="flag-outline">{PLATE_GOALS.find(({ id }) => id === goal).summary}</IconText>
         {filterSummary ? <IconText icon="options-outline">{filterSummary}</IconText> : null}
       </View>

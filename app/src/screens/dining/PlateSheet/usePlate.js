@@ -21,7 +21,7 @@ export function usePlate(dishes) {
     },
     [dishes, goal, diets, avoid],
   );
-  const plate = useMemo(() => plateFor(draw), [plateFor, draw]);
+  const plate = useMemo(() => plateFor(draw) ?? plateFor({ ...draw, keptIds: [], except: [] }), [plateFor, draw]);
 
   function shuffle() {
     const seen = [...draw.except, plate].slice(-PLATES_REMEMBERED);
