@@ -11,11 +11,15 @@ export default function Byline({ person, what, when, children }) {
     <View style={styles.byline}>
       <Avatar name={person?.displayName} size={36} />
       <View style={styles.words}>
-        <Text variant="strong">{nameOf(person)}</Text>
+        <View style={styles.name}>
+          <Text variant="strong" style={styles.fitted}>
+            {nameOf(person)}
+          </Text>
+          {person?.banned && <Pill tone="danger" label="Banned" />}
+        </View>
         <Text variant="caption">{`${what} · ${useAge(when)}`}</Text>
       </View>
-      {person?.banned && <Pill tone="danger" label="Banned" style={styles.pill} />}
-      {children}
+      <View style={styles.action}>{children}</View>
     </View>
   );
 }

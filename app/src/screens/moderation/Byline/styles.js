@@ -3,5 +3,7 @@ import { defineStyles } from "../../../theme";
 export default defineStyles(({ gap }) => ({
   byline: { flexDirection: "row", alignItems: "center", gap },
   words: { flex: 1 },
-  pill: { alignSelf: "center" },
+  name: { flexDirection: "row", flexWrap: "wrap", columnGap: gap },
+  fitted: { maxWidth: "100%" },
+  action: { marginHorizontal: -gap },
 }));

@@ -21,7 +21,7 @@ function QueueTile({ title, icon, count, onPress }) {
       </View>
       <View>
         <Text variant="heading">{title}</Text>
-        <Text variant="caption">{count === 0 ? "All clear" : "Waiting for review"}</Text>
+        <Text variant="caption">{count === 0 ? "All clear" : "To review"}</Text>
       </View>
     </Touchable>
   );

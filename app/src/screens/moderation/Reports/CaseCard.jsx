@@ -37,6 +37,7 @@ export default function CaseCard({ reported, underWay, onDecide }) {
   const { author, copy, reports, targetId, targetState, targetType, versions, waitingSince } = reported;
   const kind = KINDS[targetType];
   const exists = targetState !== "deleted";
+  const canHide = exists && targetType !== "user";
   const decides = (action) => ({ onPress: () => onDecide(action), ...progressOf(action, underWay) });
 
   return (
@@ -60,8 +61,14 @@ export default function CaseCard({ reported, underWay, onDecide }) {
       ))}
       <ButtonRow>
         <Button variant="secondary" label="Dismiss" {...decides("dismiss")} />
-        {exists && targetType !== "user" && <Button label="Hide content" {...decides("hide")} />}
-        <Button variant="secondary" color="danger" label="Ban user" {...decides("ban")} />
+        {canHide && <Button label="Hide content" {...decides("hide")} />}
+        <Button
+          variant={canHide ? "text" : "secondary"}
+          color="danger"
+          icon="ban-outline"
+          label="Ban user"
+          {...decides("ban")}
+        />
       </ButtonRow>
     </SectionCard>
   );
