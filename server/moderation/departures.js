@@ -4,14 +4,13 @@ import { awaitTurnToDecide } from "./queries/decisions.js";
 
 const CASE_TABLES = [sql`reports`, sql`decisions`];
 
+/** Ask only after `awaitTurnToDecide`, or a decision could change the answer. */
 export async function hasOpenReportsAgainst(tx, userId) {
-  await awaitTurnToDecide(tx);
   return Boolean(await tx.row(sql`SELECT id FROM reports WHERE author_id = ${userId} AND status = 'open' LIMIT 1`));
 }
 
 /** Call with the kept address in place, just before the user's row is deleted. */
 export async function holdCases(tx, userId, addressHash) {
-  await awaitTurnToDecide(tx);
   for (const table of CASE_TABLES) {
     await tx.run(sql`UPDATE ${table} SET kept_address = ${addressHash} WHERE author_id = ${userId}`);
   }
