@@ -7,6 +7,7 @@ import { writeToTeam } from "../writeToTeam";
 import AccountGroup from "./AccountGroup";
 import ActivityGroup from "./ActivityGroup";
 import Identity from "./Identity";
+import NotificationsGroup from "./NotificationsGroup";
 import SignOutGroup from "./SignOutGroup";
 import useStyles from "./styles";
 
@@ -39,6 +40,7 @@ export default function Profile() {
             </Group>
           )}
           <ActivityGroup />
+          {user && <NotificationsGroup />}
         </View>
         <View style={styles.column}>
           {user && <AccountGroup user={user} />}
