@@ -56,7 +56,7 @@ const DENIED = new RegExp(
 const PAID =
   /\$ ?[1-9]|\b(?:purchase|for sale|sell|selling|sold|buy|concessions?|pre-?order|own expense|on your own)\b/;
 const BROUGHT_OR_DISCUSSED = words(
-  "bring(?:ing)? (?:your|a|an|some|their)(?! friend| appetite), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|chemistry|economics|future) of, about \\w+, through",
+  "(?<!ll )bring(?:ing)?(?! \\w+ (?:friend|appetite)), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|chemistry|economics|future) of, about \\w+, through",
 );
 // Food at such an event is part of what one pays for, unless it is called free.
 const PAID_EVENT =
@@ -76,13 +76,19 @@ export function offersFreeFood({ title, description = "", labels = [] }) {
   return text
     .replace(NOT_AN_OFFER, "_")
     .split(/(?<![ap]\.m)[.!?]\s|\n/)
-    .some((sentence) => {
-      if (!ANY_FOOD.test(sentence) || DENIED.test(sentence)) return false;
-      if (SAID_FREE.some((pattern) => pattern.test(sentence))) return !/\bwith (?:\w+ )?purchase/.test(sentence);
-      if (paidEvent || PAID.test(sentence)) return false;
-      if (PROVIDED.test(sentence)) return !/food truck/.test(sentence);
-      const upToFood = sentence.slice(0, sentence.search(ANY_FOOD) + 12).slice(-45);
-      if (inDiningHall || BROUGHT_OR_DISCUSSED.test(upToFood)) return false;
-      return ANY_TREAT.test(sentence) || INVITED.some((pattern) => pattern.test(sentence));
-    });
+    .some((sentence) => isOffer(sentence, { paidEvent, inDiningHall }));
+}
+
+function isOffer(sentence, { paidEvent, inDiningHall }) {
+  if (!ANY_FOOD.test(sentence) || DENIED.test(sentence)) return false;
+  if (SAID_FREE.some((pattern) => pattern.test(sentence))) return !/\bwith (?:\w+ )?purchase/.test(sentence);
+  if (paidEvent || PAID.test(sentence)) return false;
+
+  const foodAt = sentence.search(ANY_FOOD);
+  const before = sentence.slice(0, foodAt);
+  // What is left of "gluten-free food" tells of a diet, unless the food is also handed out.
+  if (before.endsWith("_ ")) return /\b(?:provided|served)\b/.test(sentence);
+  if (PROVIDED.test(sentence)) return !sentence.includes("food truck");
+  const brought = BROUGHT_OR_DISCUSSED.test(sentence.slice(0, foodAt + 12).slice(-45)) && !/\bstay for $/.test(before);
+  return !inDiningHall && !brought && (ANY_TREAT.test(sentence) || INVITED.some((pattern) => pattern.test(sentence)));
 }

@@ -1,3 +1,11 @@
 export default {
-  screens: [],
+  screens: [
+    {
+      name: "Sources",
+      path: "moderation/sources",
+      title: "Sources",
+      access: "moderator",
+      load: () => import("../../screens/sources/Sources"),
+    },
+  ],
 };

@@ -4,6 +4,8 @@ import { FeedError } from "../../FeedError.js";
 // node-ical reads a time without a known zone in the process's zone, merges events that share a UID, and leaves
 // categories escaped. Under an X- name it hands these properties over as they were written.
 const KEPT_AS_WRITTEN = /^(?=(?:UID|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|CATEGORIES)[;:])/gm;
+// Converting these times would be the slowest part of reading, and nothing uses them.
+const UNUSED = /^(?:DTSTAMP|CREATED|LAST-MODIFIED|DUE)[;:].*\n/gm;
 const PROPERTY_NAME = /^(?:(?:begin|end):[a-z]+[ \t]*$|[a-z][a-z-]*(?=[;:]))/gim;
 
 /** Checks that the text is a whole calendar, and cuts it into its own properties, its zones and its events. */
@@ -41,14 +43,21 @@ function blocks(text, kind) {
   });
 }
 
-export const parseEvent = (text) => Object.values(ical.sync.parseICS(text)).find((part) => part?.type === "VEVENT");
+/** The VEVENT in some text, or undefined if node-ical cannot read it. */
+export function parseEvent(text) {
+  try {
+    return Object.values(ical.sync.parseICS(text)).find((part) => part?.type === "VEVENT");
+  } catch {
+    return undefined;
+  }
+}
 
 /**
  * One VEVENT's properties, under node-ical's names: lower case, but for those with an X- or kept as written.
  * `all` gives each as `{value, params}`, and `text` the first one's value.
  */
 export function readProperties(block) {
-  const event = parseEvent(block.replace(KEPT_AS_WRITTEN, "X-"));
+  const event = parseEvent(block.replace(UNUSED, "").replace(KEPT_AS_WRITTEN, "X-"));
   if (!event) throw new FeedError("The calendar is damaged: an event's BEGIN and END lines do not pair up.");
 
   const all = (name) =>

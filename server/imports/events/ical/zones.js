@@ -50,9 +50,5 @@ function byOffset(name) {
 /** node-ical knows the Windows names and can match a definition, and says what it found on each date that it reads. */
 function zoneOfSample(definition, parameter) {
   const start = `DTSTART${parameter}:${new Date().getUTCFullYear()}0115T120000`;
-  try {
-    return ifZone(parseEvent(`${definition}\nBEGIN:VEVENT\n${start}\nEND:VEVENT`)?.start?.tz);
-  } catch {
-    return undefined;
-  }
+  return ifZone(parseEvent(`${definition}\nBEGIN:VEVENT\n${start}\nEND:VEVENT`)?.start?.tz);
 }
