@@ -19,7 +19,8 @@ const date = checkedBy(z.iso.date("Use a date such as 2027-01-31."));
 async function previewEvents(url, { format, type, timeZone, from, to }) {
   if (from > to) throw new Error("--from is after --to.");
   const { events, warnings } = await fetchEvents({ id: "preview", url, format, type }, { timeZone, from, to });
-  const outside = ({ start, end }) => campusDate(start, timeZone) > to || campusDate(end - 1, timeZone) < from;
+  const outside = ({ start, end, endKnown }) =>
+    campusDate(start, timeZone) > to || campusDate(endKnown ? end - 1 : start, timeZone) < from;
   return { items: events.filter((event) => !outside(event)).map(asInApi), warnings };
 }
 

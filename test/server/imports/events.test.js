@@ -147,7 +147,7 @@ const MOVES = {
 for (const [name, [was, is]] of Object.entries(MOVES)) {
   test(`${name} keeps its id`, async () => {
     await run(campus, [was]);
-    const [{ id }] = await listed();
+    const [{ id }] = await snapshot();
     await run(campus, [is], "05");
     assert.deepEqual(
       (await listed()).map((event) => [event.id, event.start]),
