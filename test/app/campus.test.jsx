@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as WebBrowser from "expo-web-browser";
 import { BackHandler } from "react-native";
 import { CAMPUS, renderApp, setOnline, UNREACHABLE } from "./support/render";
 
-const press = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 test("on a first launch with no network, Campus has its contacts and 911 dials after a confirmation", async () => {
   await renderApp("campus", { answers: { "GET /campus": UNREACHABLE, "*": UNREACHABLE } });

@@ -35,7 +35,8 @@ export async function removeValues(matches) {
 }
 
 /** When storage is full the value lives on in memory only, and its half-written copy makes room for others. */
-export function writeValue(key, value) {
-  const parts = split(JSON.stringify(value ?? null)).map((part, index) => [partKey(key, index), part]);
-  return AsyncStorage.multiSet(parts).catch(() => removeValues((saved) => saved.startsWith(partKey(key, ""))));
+export async function writeValue(key, value) {
+  const parts = new Map(split(JSON.stringify(value)).map((part, index) => [partKey(key, index), part]));
+  await AsyncStorage.multiSet([...parts]).catch(() => parts.clear());
+  await removeValues((saved) => saved.startsWith(partKey(key, "")) && !parts.has(saved));
 }
