@@ -21,7 +21,11 @@ const LAMP = {
 const OWN_LAMP = { ...LAMP, sellerId: STUDENT.id };
 
 const list = (...items) => ({ items, nextCursor: null });
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+
+async function press(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
 
 test("a listing opens from the grid without the server, swipes, and goes to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
