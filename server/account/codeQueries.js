@@ -37,6 +37,7 @@ export const spendCode = (tx, requestId) => tx.run(sql`UPDATE codes SET tries_le
 
 export const deleteCode = (db, requestId) => db.run(sql`DELETE FROM codes WHERE ${isRequest(requestId)}`);
 
-export const deleteSignInCodes = (db, addresses) => db.run(sql`DELETE FROM codes WHERE address = ANY(${addresses}) AND confirmer_id IS NULL`);
+export const deleteSignInCodes = (db, addresses) =>
+  db.run(sql`DELETE FROM codes WHERE address = ANY(${addresses}) AND confirmer_id IS NULL`);
 
 export const deleteOldCodes = (db) => db.run(sql`DELETE FROM codes WHERE created_at < now() - interval '24 hours'`);

@@ -1,9 +1,15 @@
 import { Group, Row } from "../../../components";
 import { confirm } from "../../../utils/confirm";
 import { ensureOnline } from "../../../utils/connectivity";
-import { navigate } from "../../../utils/navigation";
+import { navigate, navigationRef } from "../../../utils/navigation";
 import { toast, toastError } from "../../../utils/toast";
 import { signOut, signOutEverywhere } from "../store";
+
+function finish(message) {
+  // Chat can notice the session's end before this call's answer arrives, and that opens the sign-in prompt.
+  navigationRef.navigate("Profile", undefined, { pop: true });
+  toast(message);
+}
 
 async function askToSignOut() {
   const agreed = await confirm({
@@ -12,7 +18,7 @@ async function askToSignOut() {
     confirmLabel: "Sign out",
     icon: "log-out-outline",
   });
-  if (agreed) await signOut().then(() => toast("You’re signed out."));
+  if (agreed) await signOut().then(() => finish("You’re signed out."));
 }
 
 async function askToSignOutEverywhere() {
@@ -23,7 +29,7 @@ async function askToSignOutEverywhere() {
     confirmLabel: "Sign out",
     icon: "phone-portrait-outline",
   });
-  if (agreed) await signOutEverywhere().then(() => toast("You’re signed out everywhere."), toastError);
+  if (agreed) await signOutEverywhere().then(() => finish("You’re signed out everywhere."), toastError);
 }
 
 export default function SignOutGroup() {
