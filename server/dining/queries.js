@@ -20,15 +20,15 @@ export async function hasMenuItems(db, hallId, dates) {
 }
 
 /** Replaces a hall's `days` whole. Readers see the old menu or the new one, never a mix. */
-export const replaceMenuDays = (db, hallId, { days, items }) =>
+export const replaceMenuDays = (db, hallId, { days, items, fetchedAt }) =>
   db.transaction(async (tx) => {
     // The upsert locks the days, so two imports of one hall take turns.
     await tx.run(sql`
-      INSERT INTO menu_days (date, hall_id, closed, hours)
-      SELECT date, ${hallId}, closed, hours
+      INSERT INTO menu_days (date, hall_id, closed, hours, fetched_at)
+      SELECT date, ${hallId}, closed, hours, ${fetchedAt}
       FROM jsonb_to_recordset(${JSON.stringify(days)}) AS given (date date, closed boolean, hours jsonb)
       ON CONFLICT (date, hall_id) DO UPDATE
-      SET closed = excluded.closed, hours = excluded.hours, fetched_at = DEFAULT, revision = DEFAULT`);
+      SET closed = excluded.closed, hours = excluded.hours, fetched_at = excluded.fetched_at, revision = DEFAULT`);
     await tx.run(
       sql`DELETE FROM menu_items WHERE hall_id = ${hallId} AND date = ANY (${days.map(({ date }) => date)})`,
     );

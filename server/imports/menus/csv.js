@@ -3,7 +3,7 @@ import { daysBetween } from "../../../domain/time.js";
 import { FeedError } from "../FeedError.js";
 import { readAmount } from "./amounts.js";
 import { readTable } from "./csvTable.js";
-import { readDate } from "./dates.js";
+import { readDate, readYearlessDate } from "./dates.js";
 import { splitAllergens } from "./labels.js";
 
 const YES = /^(y|yes|true|t|x|1|✓|✔|contains)$/i;
@@ -24,7 +24,10 @@ export async function* pages(hall, { dates, get }) {
 export function read(text, { date, dates = [date], meal, hall }) {
   const { columns, body } = readTable(text);
   const records = body.map((record) => ({ ...record, cell: (field) => record.cells[columns.fields[field]] ?? "" }));
-  const dateOf = readDates(records.map(({ cell }) => cell("date")));
+  const dateOf = readDates(
+    records.map(({ cell }) => cell("date")),
+    dates[0] ?? Date.now(),
+  );
   const rows = [];
   const warnings = [];
   const above = {};
@@ -46,6 +49,7 @@ export function read(text, { date, dates = [date], meal, hall }) {
 
 function readDish({ line, cells, cell }, columns, warnings) {
   if (cells.slice(columns.width).some(Boolean)) throw new BadRow("it has more cells than the header; check its quotes");
+  if (cells.length === 1 && columns.width > 2) throw new BadRow("it has only one cell");
   if (!cell("name")) throw new BadRow("it has no dish name");
   if (/^(grand |sub)?totals?:?$|^#|^(notes?|source):/i.test(cell("name"))) throw new BadRow("it is a note or a total");
 
@@ -62,6 +66,7 @@ function readDish({ line, cells, cell }, columns, warnings) {
     ingredients: cell("ingredients"),
     nutrients: columns.nutrients.map(({ heading, position }) => [heading, cells[position]]),
     allergens: readAllergens({ cells, cell }, columns.allergenFlags),
+    allergensChecked: true,
     diets: [...cell("diets").split(/[,;|/]/), ...ticked.map(({ heading }) => heading)],
   };
 }
@@ -89,18 +94,22 @@ function ofHall(records, hall) {
   if (!hall?.name || named.length < 2) return records;
   const own = named.filter((name) => [hall.id, hall.name].some((ours) => ours?.toLowerCase() === name));
   if (own.length === 0) throw new FeedError(`The sheet has no rows for "${hall.name}", only for: ${named.join(", ")}.`);
-  return records.filter((record) => ["", ...own].includes(hallOf(record)));
+  let current;
+  return records.filter((record) => {
+    current = hallOf(record) || current;
+    return own.includes(current);
+  });
 }
 
 /**
  * Maps each date cell to its date. 1/2/2027 is month first, as in the US, unless the column as a whole says otherwise:
  * day first reads more of its cells, or puts them closer together, as a menu's days are.
  */
-function readDates(cells) {
+function readDates(cells, near) {
   const texts = [...new Set(cells)];
   const [best] = [false, true]
     .map((dayFirst) => {
-      const dates = texts.map((text) => readDate(text, { dayFirst }));
+      const dates = texts.map((text) => readDate(text, { dayFirst }) ?? readYearlessDate(text, { dayFirst, near }));
       const known = dates.filter(Boolean).sort();
       return { dates, count: known.length, span: daysBetween(known[0], known.at(-1)) };
     })

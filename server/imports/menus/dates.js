@@ -29,6 +29,16 @@ export function readDate(value, { dayFirst = false } = {}) {
   return calendarDate.safeParse(date).data;
 }
 
+/** "11-Jan" or "1/11", as a spreadsheet shows a typed date, in the year that puts it closest to `near`. */
+export function readYearlessDate(value, { dayFirst, near }) {
+  const nearTime = new Date(near);
+  const separator = /[-/.]/.exec(value)?.[0] ?? " ";
+  const distance = (date) => Math.abs(new Date(date) - nearTime);
+  return [-1, 0, 1]
+    .flatMap((years) => readDate(`${value}${separator}${nearTime.getUTCFullYear() + years}`, { dayFirst }) ?? [])
+    .sort((a, b) => distance(a) - distance(b))[0];
+}
+
 /** The date in a vendor's answer. One that cannot be read fails the fetch, since its dishes would have no day. */
 export function feedDate(value) {
   const date = readDate(textOf(value));

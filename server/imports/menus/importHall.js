@@ -7,9 +7,9 @@ import { FeedError } from "../FeedError.js";
 import { fetchMenus } from "./index.js";
 
 /** Fetches a hall's menus for today and the six days after it, and stores them. A failure changes nothing. */
-export async function importHall({ db, settings }, hall, { signal } = {}) {
+export async function importHall({ db, settings }, hall, { signal, now = new Date() } = {}) {
   const { timeZone } = settings.campus;
-  const dates = datesFrom(campusDate(Date.now(), timeZone), MENU_DAYS);
+  const dates = datesFrom(campusDate(now, timeZone), MENU_DAYS);
   const fetched = await fetchMenus(hall, { dates, signal });
 
   const openDates = fetched.days.filter(({ closed }) => !closed).map(({ date }) => date);
@@ -24,7 +24,7 @@ export async function importHall({ db, settings }, hall, { signal } = {}) {
     hours: hours.map((opening) => (opening.start ? opening : openingOn(date, opening, timeZone))),
   }));
   signal?.throwIfAborted();
-  await replaceMenuDays(db, hall.id, { days, items });
+  await replaceMenuDays(db, hall.id, { days, items, fetchedAt: now });
   // Yesterday stays, for a hall that is open past midnight.
   await deleteMenusBefore(db, addDays(dates[0], -1));
 
