@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { isSavedWeek, packWeek, savedMenu } from "../../app/src/screens/dining/savedWeek";
 import { MEAL_IDS } from "../../domain/meals";
 import { datesFrom } from "../../domain/time";
@@ -32,7 +32,11 @@ const menuOn = (date, dishes = DISHES) => ({
 
 const answerWithMenu = ({ params }) => menuOn(params.date);
 const open = (path) => renderApp(path, { answers: { "GET /menu": answerWithMenu } });
-const press = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
+
+async function press(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 test("a dish opens its label, and one that dining left blank says so", async () => {
   await open("dining");

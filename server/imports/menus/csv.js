@@ -17,11 +17,11 @@ export const recognize = (url) =>
   /\.csv$|[?&](format|output)=csv\b/i.test(url.pathname + url.search) && { url: url.href };
 
 export async function* pages(hall, { dates, get }) {
-  // A sheet with no date or meal column is a standing menu, served every day and all day.
-  yield read(await get(), { dates, meal: "All Day", hall });
+  // A sheet with no date column is a standing menu, served every day.
+  yield read(await get(), { dates, hall });
 }
 
-export function read(text, { date, dates = [date], meal, hall }) {
+export function read(text, { date, dates = [date], hall }) {
   const { columns, body } = readTable(text);
   const records = body.map((record) => ({ ...record, cell: (field) => record.cells[columns.fields[field]] ?? "" }));
   const dateOf = readDates(
@@ -36,7 +36,7 @@ export function read(text, { date, dates = [date], meal, hall }) {
     // People write a date, meal or station once and leave the cells below it blank, and merged cells export that way.
     for (const field of ["date", "period", "station"]) above[field] = record.cell(field) || above[field];
     try {
-      const dish = { ...readDish(record, columns, warnings), period: above.period ?? meal, station: above.station };
+      const dish = { ...readDish(record, columns, warnings), period: above.period, station: above.station };
       for (const day of above.date ? daysNamed(above.date, dateOf, dates) : dates) rows.push({ date: day, ...dish });
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;

@@ -13,6 +13,10 @@ import * as sodexo from "./sodexo.js";
 // which fetches and yields every page for those dates; and `recognize(url)`, which gives the settings in an address.
 const READERS = { nutrislice, dineoncampus, sodexo, campusdish, csv };
 
+// Each is many times what the largest hall needs.
+const MOST_PAGES = 200;
+const MOST_ROWS = 20_000;
+
 export const menuFormats = Object.keys(READERS);
 
 /** The menu items in one file, read whole. `date` and `meal` fill in what it does not say. */
@@ -27,9 +31,7 @@ export function readMenu(format, text, { date, meal, hall } = {}) {
   return { items, warnings: [...warnings, ...notes.filter(Boolean)] };
 }
 
-/**
- * A hall's menu items for `dates`, and `days`: one `{date, closed, hours}` for each. Any failed request fails it all.
- */
+/** A hall's menu `items` for `dates`, and `days`: a `{date, closed, hours}` for each. One failed request fails all. */
 export async function fetchMenus(hall, { dates, signal }) {
   const headers = keyHeader(hall);
   async function get(path, query) {
@@ -39,10 +41,13 @@ export async function fetchMenus(hall, { dates, signal }) {
   }
 
   const pages = [];
-  for await (const page of READERS[hall.format].pages(hall, { dates, get })) pages.push(page);
+  for await (const page of READERS[hall.format].pages(hall, { dates, get })) {
+    if (pages.push(page) > MOST_PAGES) throw new FeedError("One week of this menu takes more than 200 requests.");
+  }
   const all = (field) => pages.flatMap((page) => page[field] ?? []);
 
   const rows = all("rows").filter(({ date }) => dates.includes(date));
+  if (rows.length > MOST_ROWS) throw new FeedError("One week of this menu has more than 20,000 dishes.");
   const items = normalize(rows, { meal: "All Day" });
   const days = dates.map((date) => {
     const { closed = false, hours = [] } = all("days").find((day) => day.date === date) ?? {};

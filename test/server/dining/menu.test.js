@@ -84,10 +84,11 @@ test("a good fetch replaces only its own hall's meals, at once, and a dish keeps
   assert.deepEqual(await namesAt("north", nextDay), []);
 });
 
-test("an error page or a suddenly empty source changes nothing, and says why", async () => {
+test("an error page, a flood or a suddenly empty source changes nothing, and says why", async () => {
   await publish("north", `${day},Lunch,Wok,Tofu,190,17,Soy`);
   const menu = await menuOn(day);
   await assert.rejects(server.publish("north", ["<html>Bad gateway</html>"]), /got a web page/);
+  await assert.rejects(server.publish("north", ["Name", ...Array(3000).fill("Soup")]), /more than 20,000 dishes/);
   await assert.rejects(publish("north"), /menus from before are kept/);
   assert.deepEqual(await menuOn(day), menu);
 });
