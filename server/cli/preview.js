@@ -24,8 +24,14 @@ async function previewEvents(url, { format, type, timeZone, from, to }) {
   return { items: events.filter((event) => !outside(event)).map(asInApi), warnings };
 }
 
-function asInApi({ search, fingerprint, occurrence, start, end, ...event }) {
-  return { ...event, start: new Date(start), end: new Date(end), status: "approved" };
+function asInApi({ search, fingerprint, occurrence, picture, start, end, ...event }) {
+  return {
+    ...event,
+    start: new Date(start),
+    end: new Date(end),
+    imageUrl: `/pictures/${picture}-1.webp`,
+    status: "approved",
+  };
 }
 
 async function previewMenu(address, { format, timeZone, date: day, meal }) {

@@ -5,6 +5,9 @@ import { compile } from "html-to-text";
 const MARKUP =
   /<\/?(?:a|b|i|u|p|br|hr|em|strong|span|div|ul|ol|li|h[1-6]|img|table|tr|td|font|sup|sub|script|style|iframe|html|body|blockquote|figure|section)(?:\s[^<>]*)?\/?>|<!--/i;
 
+// Far above any real description. Parsing deeply nested tags takes quadratic time.
+const MAX_HTML_LENGTH = 100_000;
+
 const htmlToText = compile({
   wordwrap: false,
   limits: { maxDepth: 100 },
@@ -43,6 +46,7 @@ export const plainLine = (value) => plainText(value).replace(/\n+/g, " ");
 
 function withoutMarkup(text) {
   if (!MARKUP.test(text)) return decodeHTMLStrict(text);
+  const html = text.replace(/data:image\/[^"'\s>]+/g, "").slice(0, MAX_HTML_LENGTH);
   // Text with only a bold word or a link in it still means its line breaks.
-  return htmlToText(/<(?:p|br|div|li|tr)\b/i.test(text) ? text : text.replaceAll("\n", "<br>"));
+  return htmlToText(/<(?:p|br|div|li|tr)\b/i.test(html) ? html : html.replaceAll("\n", "<br>"));
 }

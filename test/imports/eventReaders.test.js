@@ -24,8 +24,8 @@ test("a link is http(s), or else the source's page, and never the feed's address
     sourceUrl: "https://example.edu/on",
   });
   assertHas(await one(scripted), { sourceUrl: null });
-  assertHas(await one([...scripted, "X-TRUMBA-LINK:https://example.edu/e?a=1&amp;b=2"]), {
-    sourceUrl: "https://example.edu/e?a=1&b=2",
+  assertHas(await one([...scripted, "X-TRUMBA-LINK:https://example.edu/e?a=1&amp;b=2&#038;copy=3"]), {
+    sourceUrl: "https://example.edu/e?a=1&b=2&copy=3",
   });
 });
 

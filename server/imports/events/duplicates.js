@@ -30,6 +30,8 @@ const GENERIC = new Set([
   "center",
   "building",
 ]);
+// A word that this many simultaneous events share finds no twin, and comparing them all would take quadratic time.
+const MOST_CARDS_A_WORD = 20;
 
 const wordsOf = (text) => searchWords(text).filter((word) => !FILLER.has(word));
 const distinctive = (words) => words.filter((word) => !GENERIC.has(word));
@@ -94,7 +96,7 @@ export function findDuplicates(events, timeZone) {
       }
       for (const word of candidate.words) {
         if (!cardsByWord.has(word)) cardsByWord.set(word, []);
-        cardsByWord.get(word).push(candidate);
+        if (cardsByWord.get(word).length < MOST_CARDS_A_WORD) cardsByWord.get(word).push(candidate);
       }
     }
   }

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from "entities";
 import { offersFreeFood } from "../../../domain/freeFood.js";
 import { pictureType } from "../../../domain/pictures.js";
 import { searchWords } from "../../../domain/search.js";
@@ -70,6 +71,6 @@ function describe(entry, source) {
 }
 
 function webLink(text) {
-  const url = text && URL.parse(text.replaceAll("&amp;", "&"));
+  const url = text && URL.parse(decodeHTMLStrict(text));
   return /^https?:$/.test(url?.protocol) ? url.href : undefined;
 }

@@ -1,9 +1,9 @@
 import { groupBy } from "../collections.js";
 
 const SIDE = /\s(at|@|vs\.?|versus)\s/i;
-// "Springfield, IL", "Springfield, Ill., Memorial Field" or "Ponce, Puerto Rico", but not "Field House, Court 2".
+// "Springfield, IL", "Springfield, Ill., Memorial Field" or "Dublin, Ireland, Croke Park", but not "Field House, Court 2".
 const TOWN =
-  /^([^,\d]+), ?(?:[A-Z]{2}|(?:[A-Z][a-z]{0,4}\. ?)+|Alaska|Hawai'?i|Idaho|Iowa|Maine|Ohio|Texas|Utah|Puerto Rico)(?:$|[,/(]| [\d/(])/;
+  /^([^,\d]+), ?(?:[A-Z]{2}|(?:[A-Z][a-z]{0,4}\. ?)+|Alaska|Hawai'?i|Idaho|Iowa|Maine|Ohio|Texas|Utah|Puerto Rico|[A-Z][a-z]+(?=,))(?:$|[,/(]| [\d/(])/;
 const FEWEST_HOME_GAMES = 3;
 
 const sideOf = ({ title }) => SIDE.exec(title)?.[1].toLowerCase();

@@ -1,8 +1,9 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ colors, columns, gap, scale }) => ({
+export default defineStyles(({ colors, gap, scale }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -gap / 2 },
-  cell: { width: `${100 / columns}%`, padding: gap / 2 },
+  // Two columns wherever each can keep its five counts on one line.
+  cell: { flexBasis: scale(340), flexGrow: 1, flexShrink: 1, padding: gap / 2 },
   stack: { gap },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap },
   names: { flex: 1, minWidth: scale(110) },
