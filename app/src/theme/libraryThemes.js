@@ -1,14 +1,15 @@
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
 import { Platform } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { configureFonts, DefaultTheme as base } from "react-native-paper";
 
 // On the web Paper asks for Roboto, while the rest of the app is set in the system's face.
 const fonts = configureFonts({ config: Platform.select({ web: { fontFamily: "System" } }) });
 
 export function paperTheme({ dark, colors }, reducedMotion) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,
+    dark,
+    mode: "exact",
     fonts,
     animation: { scale: reducedMotion ? 0 : 1 },
     colors: {
@@ -27,6 +28,8 @@ export function paperTheme({ dark, colors }, reducedMotion) {
       onSurface: colors.text,
       surfaceVariant: colors.divider,
       onSurfaceVariant: colors.secondary,
+      surfaceDisabled: colors.divider,
+      onSurfaceDisabled: colors.fieldOutline,
       outline: colors.fieldOutline,
       outlineVariant: colors.divider,
       error: colors.danger,
