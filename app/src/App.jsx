@@ -1,10 +1,9 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { loadIconFont } from "./components/atoms/Icon/iconFont";
 import Navigation from "./navigation";
 import Crash from "./screens/campus/Crash";
 import { restoreSession } from "./session";
@@ -13,12 +12,11 @@ import { watchConnectivity } from "./utils/connectivity";
 import { startWebApp } from "./utils/webApp";
 
 SplashScreen.preventAutoHideAsync();
+loadIconFont();
 startWebApp();
 
 export default function App() {
   const [restored, setRestored] = useState(false);
-  // Only starts the download: text does not wait for icons.
-  useFonts(Ionicons.font);
 
   useEffect(() => watchConnectivity(), []);
   useEffect(() => {

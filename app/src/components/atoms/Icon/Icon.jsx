@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 import { useTheme } from "../../../theme";
+import { useIconFont } from "./iconFont";
 
 /**
  * A decorative Ionicon; whatever holds it carries the label. Its box is fixed, so nothing moves when the font arrives.
@@ -9,10 +10,11 @@ import { useTheme } from "../../../theme";
  */
 export default function Icon({ name, size = 20, color = "action", style }) {
   const { colors, scale } = useTheme();
+  const fontLoaded = useIconFont();
   const side = scale(size);
   return (
     <View aria-hidden style={[{ width: side, height: side, alignItems: "center", justifyContent: "center" }, style]}>
-      <Ionicons name={name} size={side} color={colors[color] ?? color} />
+      {fontLoaded && <Ionicons name={name} size={side} color={colors[color] ?? color} />}
     </View>
   );
 }
