@@ -34,7 +34,7 @@ export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = []
   const problem = {
     kept,
     candidates: candidatesFrom(menuItems.filter(allowed)).filter(({ key }) => !keptKeys.has(key)),
-    rules: target.rules,
+    goal: target,
     isNew: (plate) => !shown.has(signature(plate.map(({ key }) => key))),
   };
 

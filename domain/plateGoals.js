@@ -1,46 +1,91 @@
 import { KCAL_PER_GRAM } from "./diets.js";
 
+export const PLATE_SIZES = [3, 4];
+
 const ROUNDING_SLACK = 1e-9;
 
-// A rule bounds a weighted sum of a plate's calories and protein. Sums add up dish by dish, which lets a search
-// rule out many plates at once.
-const rule = (perKcal, perProteinG, min, max = Infinity) => ({
-  measure: (kcal, proteinG) => perKcal * kcal + perProteinG * proteinG,
-  min: min - ROUNDING_SLACK,
-  max: max + ROUNDING_SLACK,
-});
-const calories = (min, max) => rule(1, 0, min, max);
-const proteinShareAtLeast = (share) => rule(-share, KCAL_PER_GRAM.proteinG, 0);
-const proteinShareAtMost = (share) => rule(share, -KCAL_PER_GRAM.proteinG, 0);
+// A goal's protein limits are straight lines: so many `grams`, plus so many for each of the plate's calories.
+const grams = (amount) => ({ grams: amount, perKcal: 0 });
+const shareOfEnergy = (share) => ({ grams: 0, perKcal: share / KCAL_PER_GRAM.proteinG });
+const gramsAt = (line, kcal) => line.grams + line.perKcal * kcal;
 
-/** Each goal's first rule is its calorie range. */
 export const PLATE_GOALS = [
   {
     id: "balanced",
     label: "Balanced",
     summary: "500–800 kcal, 20–35% from protein",
-    diets: [],
-    rules: [calories(500, 800), proteinShareAtLeast(0.2), proteinShareAtMost(0.35)],
+    leastKcal: 500,
+    mostKcal: 800,
+    leastProtein: shareOfEnergy(0.2),
+    mostProtein: shareOfEnergy(0.35),
   },
   {
     id: "high_protein",
     label: "High protein",
     summary: "At least 35 g of protein, up to 900 kcal",
-    diets: [],
-    // The last rule follows from the other two. Stating it ends a hopeless search at once.
-    rules: [calories(0, 900), rule(0, 1, 35), proteinShareAtLeast((35 * KCAL_PER_GRAM.proteinG) / 900)],
+    mostKcal: 900,
+    leastProtein: grams(35),
   },
-  { id: "lighter", label: "Lighter", summary: "Up to 500 kcal", diets: [], rules: [calories(0, 500)] },
+  { id: "lighter", label: "Lighter", summary: "Up to 500 kcal", mostKcal: 500 },
   {
     id: "plant_based",
     label: "Plant-based",
     summary: "Vegan dishes only, 400–800 kcal",
+    leastKcal: 400,
+    mostKcal: 800,
     diets: ["vegan"],
-    rules: [calories(400, 800)],
   },
-];
+].map((goal) => ({ diets: [], leastKcal: 0, leastProtein: grams(0), mostProtein: grams(Infinity), ...goal }));
 
-export const PLATE_SIZES = [3, 4];
+const isWithin = (value, least, most) => value >= least - ROUNDING_SLACK && value <= most + ROUNDING_SLACK;
 
-export const meetsRules = (rules, kcal, proteinG) =>
-  rules.every(({ measure, min, max }) => measure(kcal, proteinG) >= min && measure(kcal, proteinG) <= max);
+export const meetsGoal = (goal, kcal, proteinG) =>
+  isWithin(kcal, goal.leastKcal, goal.mostKcal) &&
+  isWithin(proteinG, gramsAt(goal.leastProtein, kcal), gramsAt(goal.mostProtein, kcal));
+
+/**
+ * The goal as limits, `{measure, min, max}`, on sums that add up dish by dish, so that a search can rule out many
+ * plates at once. The first three are the goal itself. The rest follow from those, and are chosen for these dishes.
+ */
+export const limitsOf = (goal, dishes) =>
+  [
+    { measure: ({ kcal }) => kcal, min: goal.leastKcal, max: goal.mostKcal },
+    surplusProtein(goal, goal.leastProtein.perKcal),
+    surplusProtein(goal, goal.mostProtein.perKcal),
+    ...PLATE_SIZES.map((size) => hardestSurplus(goal, dishes, size)),
+  ].map(({ measure, min, max }) => ({ measure, min: min - ROUNDING_SLACK, max: max + ROUNDING_SLACK }));
+
+/** The limit on protein beyond `perKcal` grams a calorie. Whatever the rate, every plate that meets the goal keeps it. */
+function surplusProtein(goal, perKcal) {
+  const atEachEnd = (line) => [goal.leastKcal, goal.mostKcal].map((kcal) => gramsAt(line, kcal) - perKcal * kcal);
+  return {
+    measure: ({ kcal, proteinG }) => proteinG - perKcal * kcal,
+    min: Math.min(...atEachEnd(goal.leastProtein)),
+    max: Math.max(...atEachEnd(goal.mostProtein)),
+  };
+}
+
+/**
+ * Where protein comes only with calories, millions of plates can just miss. This finds, by ternary search, the rate
+ * at which even the best dishes have least to spare, and that limit rules them all out together.
+ */
+function hardestSurplus(goal, dishes, size) {
+  function spareAt(perKcal) {
+    const best = Array(size).fill(-Infinity);
+    for (const { kcal, proteinG } of dishes) {
+      const surplus = proteinG - perKcal * kcal;
+      let place = size;
+      for (; place > 0 && best[place - 1] < surplus; place -= 1) if (place < size) best[place] = best[place - 1];
+      if (place < size) best[place] = surplus;
+    }
+    return best.reduce((sum, surplus) => sum + surplus) - surplusProtein(goal, perKcal).min;
+  }
+
+  let [low, high] = [-1, 1];
+  while (high - low > 1e-5) {
+    const third = (high - low) / 3;
+    if (spareAt(low + third) < spareAt(high - third)) high -= third;
+    else low += third;
+  }
+  return surplusProtein(goal, low);
+}

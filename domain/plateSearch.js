@@ -1,22 +1,21 @@
 // Finds a plate if there is any, without trying them all: 1,200 dishes make 86 billion sets of four.
 // Similar dishes are clustered in a tree. A pick, "two from this cluster", is refined into the cluster's halves only
-// while the clusters' least and greatest sums can still meet every rule.
-import { PLATE_SIZES } from "./plateGoals.js";
+// while the clusters' least and greatest sums can still meet the goal.
+import { PLATE_SIZES, limitsOf } from "./plateGoals.js";
 
-const HAS_A_MAIN = { min: 1, max: Infinity };
+const HAS_A_MAIN = { measure: ({ isMain }) => Number(isMain), min: 1, max: Infinity };
 
 // Protein is scaled to about the spread of calories, and mains are told from the rest before anything else.
 const AXES = [({ isMain }) => (isMain ? 10_000 : 0), ({ kcal }) => kcal, ({ proteinG }) => proteinG * 16];
 
-/** Any plate of `kept` and `candidates` that has a main, meets the rules and `isNew`; null only when none exists. */
-export function findAnyPlate({ kept, candidates, rules, isNew }) {
-  const limits = [...rules, HAS_A_MAIN];
+/** Any plate of `kept` and `candidates` that has a main, meets the goal and `isNew`; null only when none exists. */
+export function findAnyPlate({ kept, candidates, goal, isNew }) {
+  const limits = [...limitsOf(goal, candidates), HAS_A_MAIN];
 
   // A cluster's `least` and `most` hold a value for each axis and then one for each limit.
+  const measures = [...AXES, ...limits.map(({ measure }) => measure)];
   function leafOf(candidate) {
-    const { kcal, proteinG, isMain } = candidate;
-    const sums = rules.map(({ measure }) => measure(kcal, proteinG));
-    const values = AXES.map((axis) => axis(candidate)).concat(sums, Number(isMain));
+    const values = measures.map((measure) => measure(candidate));
     return { candidate, capacity: 1, width: -1, least: values, most: values };
   }
 

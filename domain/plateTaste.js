@@ -3,7 +3,7 @@
 import { veganCaveat } from "./diets.js";
 import { readDishName } from "./dishParts.js";
 import { PROTEIN_KINDS } from "./foodWords.js";
-import { PLATE_SIZES, meetsRules } from "./plateGoals.js";
+import { PLATE_SIZES, meetsGoal } from "./plateGoals.js";
 
 const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 3.5 };
 const COST_OF_REPEAT = { main: 3.5, vegetable: 0.6, fruit: 2.5, starch: 10, side: 1.5, dessert: 9 };
@@ -98,11 +98,10 @@ const adding = (draft, next) => ({
  * The best plate that can be found, starting from a `fallback` that is known to meet the goal.
  * `variety` is the `seed`, and `lastKeys`: the dishes on the plate before, which a shuffle should move on from.
  */
-export function tastiestPlate({ kept, candidates, rules, isNew }, fallback, variety) {
+export function tastiestPlate({ kept, candidates, goal, isNew }, fallback, variety) {
   const taste = (list) => list.map((candidate) => withTaste(candidate, variety));
   const finished = (draft) => ({ plate: draft.plate, cost: draft.cost + costOfGaps(draft.plate, draft.kcal) });
   const ranked = taste(candidates).sort((a, b) => a.cost - b.cost);
-  const [{ max: mostKcal }] = rules;
   let best = finished(taste(fallback).reduce(adding, EMPTY));
   let steps = 0;
 
@@ -121,7 +120,7 @@ export function tastiestPlate({ kept, candidates, rules, isNew }, fallback, vari
       if (needsMain && !next.isMain) continue;
       steps += 1;
       const kcal = draft.kcal + next.kcal;
-      if (placesLeft === 1 ? !meetsRules(rules, kcal, draft.proteinG + next.proteinG) : kcal > mostKcal) continue;
+      if (placesLeft === 1 ? !meetsGoal(goal, kcal, draft.proteinG + next.proteinG) : kcal > goal.mostKcal) continue;
       if (draft.plate.some(({ key }) => key === next.key)) continue;
       steps += STEPS_TO_WEIGH_A_DISH;
       fill(adding(draft, next), needsMain ? 0 : index + 1, size, ceiling);
