@@ -4,13 +4,17 @@ import { TimePickerModal } from "react-native-paper-dates";
 import { campusClock, campusDate, campusInstant, formatClock, formatDay } from "../../../../../domain/time";
 import { FieldError, IconText, Sheet, Text, Touchable } from "../../../components";
 import MonthCalendar from "../../../components/molecules/MonthCalendar/MonthCalendar";
+import { useTheme } from "../../../theme";
 import useStyles from "./styles";
+
+const CLOCK_FACE_WIDTH = 328;
 
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** A date and a time on the campus clock. `value` is the instant that they make. */
 export default function MomentField({ name, value, onChange, error, clock: { today, timeZone } }) {
   const styles = useStyles();
+  const { contentWidth } = useTheme();
   const [picking, setPicking] = useState(null);
   const date = campusDate(value, timeZone);
   const time = campusClock(value, timeZone);
@@ -55,6 +59,7 @@ export default function MomentField({ name, value, onChange, error, clock: { tod
           locale="en"
           label={`${name} time`}
           confirmLabel="OK"
+          defaultInputType={contentWidth < CLOCK_FACE_WIDTH ? "keyboard" : "picker"}
           hours={Number(time.slice(0, 2))}
           minutes={Number(time.slice(3))}
           onConfirm={({ hours, minutes }) => choose(date, `${twoDigits(hours % 24)}:${twoDigits(minutes)}`)}
