@@ -82,21 +82,22 @@ export function busyDates(entries, from, to) {
 const COMING_UP_COUNT = 4;
 const COMING_UP_CANDIDATES = 100;
 
-const routineLast = (entries) => [...entries].sort((one, other) => one.routine - other.routine);
+const isBackground = ({ routine, timed, event }) => Boolean(routine || !timed || event.away);
+const worthGoingFirst = (entries) => [...entries].sort((one, other) => isBackground(one) - isBackground(other));
 const eventsOf = (entries) => entries.map(({ event }) => event);
 
 /** The events that Home shows. `comingUp` looks past today, for when little of it is left. */
 export function todayAtAGlance(entries, now, today) {
   const current = entriesOn(entries, today).filter(({ event }) => !hasEnded(event, now));
   // Latest first: what has just begun is what one can still join.
-  const live = routineLast(current.filter(({ event }) => isLive(event, now)).reverse());
+  const live = worthGoingFirst(current.filter(({ event }) => isLive(event, now)).reverse());
   const isLater = ({ first }) => first > today;
   const fresh = firstOfEachSeries([...current, ...entries.filter(isLater).slice(0, COMING_UP_CANDIDATES)]);
 
   return {
     live: eventsOf(live.filter(({ timed }) => timed)),
     ongoing: eventsOf(live.filter(({ timed }) => !timed)),
-    restOfToday: eventsOf(routineLast(timedFirst(current.filter(({ event }) => !isLive(event, now))))),
-    comingUp: eventsOf(routineLast(fresh.filter(isLater)).slice(0, COMING_UP_COUNT)).sort(byStart),
+    restOfToday: eventsOf(worthGoingFirst(current.filter(({ event }) => !isLive(event, now)))),
+    comingUp: eventsOf(worthGoingFirst(fresh.filter(isLater)).slice(0, COMING_UP_COUNT)).sort(byStart),
   };
 }

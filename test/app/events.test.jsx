@@ -62,11 +62,13 @@ test("the form takes a date and a time, and leads to My submissions", async () =
   await press("Next month");
   await press(/day, \w+ 15$/);
   await press(/^Start time/);
-  await press("OK");
+  await press(":45", "radio");
+  await press("AM", "tab");
+  await press("Done · 6:45 AM");
   await press("Submit for review");
 
   await waitFor(() => expect(server.calls("POST /events")).toHaveLength(1));
-  const sent = { title: "Open mic", category: "greek_life", start: expect.stringContaining("-15T") };
+  const sent = { title: "Open mic", category: "greek_life", start: expect.stringMatching(/-15T1[01]:45/) };
   expect(server.calls("POST /events")[0].body).toMatchObject(sent);
   expect(await screen.findByText("Pending review")).toBeVisible();
 });

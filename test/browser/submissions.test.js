@@ -37,9 +37,9 @@ test("1 PM typed on a phone in another zone is 1 PM on campus, and the event the
   const student = await server.signUp();
   const page = await openFilledForm(t, student);
   await page.getByRole("button", { name: "Start time" }).click();
-  await page.getByRole("button", { name: "keyboard" }).click();
-  await page.getByRole("dialog").getByRole("textbox").first().fill("1");
-  await button(page, "OK").click();
+  await page.getByRole("radio", { name: "1", exact: true }).click();
+  await assertAccessible(page);
+  await button(page, "Done · 1:00 PM").click();
   await button(page, "End time, 2:00 PM").waitFor();
 
   await page.getByLabel("Link (optional)").fill("chess.example.edu/join");

@@ -30,7 +30,7 @@ function EventCard({ event, when, live, laterDates }) {
       onPress={() => openEvent(event)}
       style={styles.card}
     >
-      <Text variant="heading" numberOfLines={2} style={[styles.title, event.cancelled && styles.canceled]}>
+      <Text variant="heading" numberOfLines={3} style={[styles.title, event.cancelled && styles.canceled]}>
         {event.title}
       </Text>
       <IconText icon="time-outline">{when}</IconText>

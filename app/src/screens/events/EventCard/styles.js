@@ -2,7 +2,7 @@ import { defineStyles } from "../../../theme";
 
 export default defineStyles(({ columns, gap, largeText, scale, target }) => ({
   card: { flexGrow: 1 },
-  thumbnail: { width: scale(largeText ? 48 : 76), aspectRatio: 1, borderRadius: scale(10) },
+  thumbnail: { width: scale(largeText || columns > 1 ? 54 : 76), aspectRatio: 1, borderRadius: scale(10) },
   title: { marginRight: target - scale(14) },
   canceled: { textDecorationLine: "line-through" },
   save: { position: "absolute", top: 0, right: 0 },

@@ -4,7 +4,8 @@ import { seriesOf } from "../../../../../domain/eventAgenda";
 import { formatWhen } from "../../../../../domain/eventLabels";
 import { hasEnded } from "../../../../../domain/events";
 import { Button, Group, Row } from "../../../components";
-import { useEntries } from "../store";
+import { useRefresh } from "../../../utils/useRefresh";
+import { refreshCatalog, useEntries } from "../state/catalog";
 
 const AT_FIRST = 4;
 const STEP = 30;
@@ -12,7 +13,10 @@ const STEP = 30;
 export default function OtherDates({ event, clock: { now, today, timeZone } }) {
   const navigation = useNavigation();
   const [shown, setShown] = useState(AT_FIRST);
-  const others = (useEntries() ?? [])
+  const entries = useEntries();
+  // A shared link can open an event before any list has loaded.
+  useRefresh(refreshCatalog, { enabled: !entries });
+  const others = (entries ?? [])
     .map((entry) => entry.event)
     .filter((other) => seriesOf(other) === seriesOf(event) && other.id !== event.id && !hasEnded(other, now));
   if (others.length === 0) return null;

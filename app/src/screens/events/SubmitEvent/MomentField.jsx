@@ -1,28 +1,23 @@
 import { useState } from "react";
 import { Keyboard, View } from "react-native";
-import { TimePickerModal } from "react-native-paper-dates";
 import { campusClock, campusDate, campusInstant, formatClock, formatDay } from "../../../../../domain/time";
-import { FieldError, IconText, Sheet, Text, Touchable } from "../../../components";
+import { Button, FieldError, IconText, Sheet, Text, Touchable } from "../../../components";
 import MonthCalendar from "../../../components/molecules/MonthCalendar/MonthCalendar";
-import { useTheme } from "../../../theme";
 import useStyles from "./styles";
-
-const CLOCK_FACE_WIDTH = 328;
-
-const twoDigits = (number) => String(number).padStart(2, "0");
+import TimeChoice from "./TimeChoice";
 
 /** A date and a time on the campus clock. `value` is the instant that they make. */
 export default function MomentField({ name, value, onChange, error, clock: { today, timeZone } }) {
   const styles = useStyles();
-  const { contentWidth } = useTheme();
   const [picking, setPicking] = useState(null);
   const date = campusDate(value, timeZone);
   const time = campusClock(value, timeZone);
   const close = () => setPicking(null);
+  const choose = (newDate, newTime) => onChange(campusInstant(newDate, newTime, timeZone).toISOString());
 
-  function choose(newDate, newTime) {
+  function chooseDate(chosen) {
     close();
-    onChange(campusInstant(newDate, newTime, timeZone).toISOString());
+    choose(chosen, time);
   }
 
   const opener = (part, icon, text) => (
@@ -51,21 +46,16 @@ export default function MomentField({ name, value, onChange, error, clock: { tod
       </View>
       <FieldError message={error} />
       <Sheet visible={picking === "date"} title={`${name} date`} onClose={close}>
-        <MonthCalendar today={today} value={date} onChange={(chosen) => choose(chosen, time)} />
+        <MonthCalendar today={today} value={date} onChange={chooseDate} />
       </Sheet>
-      {picking === "time" && (
-        <TimePickerModal
-          visible
-          locale="en"
-          label={`${name} time`}
-          confirmLabel="OK"
-          defaultInputType={contentWidth < CLOCK_FACE_WIDTH ? "keyboard" : "picker"}
-          hours={Number(time.slice(0, 2))}
-          minutes={Number(time.slice(3))}
-          onConfirm={({ hours, minutes }) => choose(date, `${twoDigits(hours % 24)}:${twoDigits(minutes)}`)}
-          onDismiss={close}
-        />
-      )}
+      <Sheet
+        visible={picking === "time"}
+        title={`${name} time`}
+        onClose={close}
+        footer={<Button label={`Done · ${formatClock(time)}`} onPress={close} />}
+      >
+        <TimeChoice value={time} onChange={(chosen) => choose(date, chosen)} />
+      </Sheet>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ colors, scale }) => ({
+export default defineStyles(({ card, colors, scale }) => ({
   field: { gap: scale(6) },
   openers: { flexDirection: "row", flexWrap: "wrap", gap: scale(8) },
   opener: {
@@ -13,4 +13,7 @@ export default defineStyles(({ colors, scale }) => ({
     borderRadius: scale(10),
   },
   faulty: { borderColor: colors.danger },
+  keys: { ...card, flexDirection: "row", flexWrap: "wrap", padding: scale(4) },
+  key: { flexGrow: 1, flexBasis: "16%", alignItems: "center", justifyContent: "center", borderRadius: scale(10) },
+  chosenKey: { backgroundColor: colors.brandGradient[0] },
 }));

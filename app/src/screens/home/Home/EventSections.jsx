@@ -84,11 +84,9 @@ export function NextSaved({ clock: { now, today, timeZone } }) {
       action={next && { label: "All saved", onPress: () => navigate("SavedEvents") }}
     >
       {next ? (
-        <Cards
-          events={[next]}
-          when={(event) =>
-            (isTimed(event) && formatCountdown(event, now, timeZone)) || formatWhen(event, today, timeZone)
-          }
+        <EventCard
+          event={next}
+          when={(isTimed(next) && formatCountdown(next, now, timeZone)) || formatWhen(next, today, timeZone)}
         />
       ) : (
         <Group>

@@ -12,7 +12,7 @@ export default defineStyles(({ card, colors, contentWidth, gap, gutter, largeTex
   feature: { ...card, overflow: "hidden" },
   featureBody: wide ? { flexDirection: "row", alignItems: "center" } : { flexGrow: 1 },
   featurePicture: { width: wide ? "50%" : "100%", aspectRatio: 2 },
-  featureWords: { flexShrink: 1, gap: scale(4), padding: scale(wide ? 18 : 12) },
+  featureWords: { flexShrink: 1, gap: scale(4), padding: scale(12), ...(wide && { paddingRight: scale(50) }) },
   featureFacts: { flexDirection: wide || largeText ? "column" : "row", columnGap: gap, rowGap: scale(4) },
   featureTime: { flexShrink: 0 },
   featurePills: { position: "absolute", top: gap, left: gap, flexDirection: "row", gap: scale(5) },
