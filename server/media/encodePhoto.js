@@ -19,6 +19,7 @@ async function decode(sharp, bytes) {
     throw invalid({ file: "That photo is over 25 megapixels. Choose a smaller one." });
   }
   return image
+    .timeout({ seconds: 60 })
     .resize(fittedTo(PHOTO_LONG_EDGE))
     .flatten({ background: "white" })
     .raw()

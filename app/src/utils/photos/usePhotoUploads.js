@@ -32,6 +32,15 @@ export function usePhotoUploads({ keys, max, onChange }) {
     setPhotos(latest.current.photos);
   }, [givenKeys]);
 
+  // A form that has closed sends nothing more.
+  useLayoutEffect(() => {
+    const field = latest.current;
+    return () => {
+      for (const photo of field.photos) photo.transfer?.abort();
+      field.photos = [];
+    };
+  }, []);
+
   function change(edit) {
     const before = latest.current.photos;
     const after = edit(before);
