@@ -114,9 +114,18 @@ test("the gallery answers buttons and keys, and a listing leads to its seller", 
   await shows(page, "2 / 3");
   await page.keyboard.press("ArrowRight");
   await shows(page, "3 / 3");
-  const last = page.getByRole("img", { name: "Desk lamp, photo 3 of 3" });
+  const last = page.getByAltText("Desk lamp, photo 3 of 3");
   await eventually(async () => assert.equal(await last.evaluate((image) => image.naturalWidth), 64));
   await assertAccessible(page);
+
+  await button(page, "Enlarge photo 3").click();
+  await shows(page.getByRole("dialog"), "3 / 3");
+  await assertAccessible(page);
+  await page.keyboard.press("Escape");
+  await button(page, "Message seller").click();
+  await field(page, "Message").waitFor();
+  await button(page, "Back").click();
+  await shows(page, "3 / 3");
 
   await button(page, /^Ada/).click();
   await shows(page, "1 for sale");

@@ -7,6 +7,7 @@ const constant = {
   onBrandTint: "rgba(255, 255, 255, 0.2)",
   emergency: red[700],
   backdrop: "rgba(0, 0, 0, 0.55)",
+  darkroom: night[950],
   accentGradient: [indigo[400], sky[300]],
   chart: [indigo[500], sky[400], amber[400]],
 };

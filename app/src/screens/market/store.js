@@ -38,11 +38,12 @@ export const clearFilters = () => setFilters(NO_FILTERS);
 
 export const setDraft = (draft) => useMarket.setState({ draft });
 
-onSignOut(clearFilters);
+// What a student looked for and at is theirs too.
+onSignOut(() => useMarket.setState(useMarket.getInitialState()));
 
 function remember(listings, outdated = []) {
   const replaced = new Set([...listings, ...outdated].map(({ id }) => id));
-  // Only its owner and moderators may see a hidden listing, and `seen` outlasts their sign-out.
+  // Its owner and moderators can open a hidden listing, but it belongs in no grid.
   const fresh = listings.filter(({ status }) => status !== "hidden");
   useMarket.setState(({ seen }) => ({
     seen: [...fresh, ...seen.filter(({ id }) => !replaced.has(id))].slice(0, MOST_SAVED_LISTINGS),

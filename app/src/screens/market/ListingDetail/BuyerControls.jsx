@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useTransition } from "react";
 import { Button, ButtonRow, IconText } from "../../../components";
 import { requireAccount } from "../../../session";
 import { navigate } from "../../../utils/navigation";
@@ -8,14 +8,9 @@ import { blockUser, openReport } from "../../moderation/store";
 import useStyles from "./styles";
 
 export function BuyerFooter({ listing }) {
-  const [opening, setOpening] = useState(false);
-
-  function openConversation() {
-    setOpening(true);
-    openThread(listing.id)
-      .then(({ id }) => navigate("Thread", { id }), toastError)
-      .finally(() => setOpening(false));
-  }
+  const [opening, startOpening] = useTransition();
+  const openConversation = () =>
+    startOpening(() => openThread(listing.id).then(({ id }) => navigate("Thread", { id }), toastError));
 
   if (listing.status !== "active") {
     return <Button disabled variant="secondary" color="secondary" label="This item has been sold" />;

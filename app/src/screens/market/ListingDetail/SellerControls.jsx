@@ -1,12 +1,14 @@
+import { useTransition } from "react";
 import { Button, ButtonRow } from "../../../components";
 import { sellerActions } from "../sellerActions";
 
 export function SellerFooter({ listing }) {
   const { edit, sell } = sellerActions(listing);
+  const [saving, startSaving] = useTransition();
   return (
     <ButtonRow>
       <Button variant="secondary" {...edit} />
-      <Button {...sell} />
+      <Button {...sell} loading={saving} onPress={() => startSaving(sell.onPress)} />
     </ButtonRow>
   );
 }

@@ -7,6 +7,7 @@ export default defineStyles(({ card, colors, gap, gutter, scale, target, wide })
     galleryCard: { ...card, flex: 1, overflow: "hidden" },
     sections: { gap, ...(wide && { flex: 1 }) },
 
+    page: { flexGrow: 1 },
     slide: { aspectRatio: wide ? 1 : 4 / 3, overflow: "hidden" },
     // Blurring fades a picture's edges, so they are kept out of sight.
     backdrop: { position: "absolute", inset: -48 },
@@ -14,6 +15,9 @@ export default defineStyles(({ card, colors, gap, gutter, scale, target, wide })
     previous: { ...arrow, left: scale(8) },
     next: { ...arrow, right: scale(8) },
     counter: { position: "absolute", right: gap, bottom: gap },
+    darkroom: { flex: 1, backgroundColor: colors.darkroom },
+    fill: { flex: 1 },
+    close: { position: "absolute", right: 0, margin: gutter },
 
     headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: gutter },
     title: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },

@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { narrowsListings } from "../../../../../domain/listings";
 import { Button, EmptyState, Screen } from "../../../components";
 import { requireAccount } from "../../../session";
@@ -28,7 +28,7 @@ const NOTHING_LISTED = (
 
 export default function Marketplace({ navigation }) {
   const filters = useMarket((state) => state.filters);
-  const listings = useListings(filters);
+  const listings = useListings(useDeferredValue(filters));
   const grid = useRef(null);
   const sell = () => requireAccount(() => navigation.navigate("ListingForm"), "Sign in to sell something.");
 
