@@ -42,3 +42,11 @@ export const block = (db, blocker, blocked) =>
   db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${blocker.id}, ${blocked.id})`);
 
 export const ban = (db, account) => db.run(sql`UPDATE users SET banned = true WHERE id = ${account.id}`);
+
+/** Fills an empty thread with "Message 1" from the buyer, "Message 2" from the seller, and so on. */
+export const fillThread = (db, thread, count) =>
+  db.run(sql`
+    WITH filled AS (UPDATE threads SET last_seq = ${count} WHERE id = ${thread.id} RETURNING *)
+    INSERT INTO messages (thread_id, seq, body, sender_id)
+    SELECT id, seq, 'Message ' || seq, CASE WHEN seq % 2 = 1 THEN buyer_id ELSE seller_id END
+    FROM filled, generate_series(1, last_seq) AS seq`);
