@@ -8,6 +8,7 @@ import { parseInput, signInRequired } from "../http/refusals.js";
 import { readFrame } from "./frames.js";
 
 export const AUTH_DEADLINE_MS = 10 * SECOND;
+const FREE_PING_MS = 20 * SECOND;
 const MAX_UNSENT_BYTES = 1024 * 1024;
 const MAX_REFUSALS_IN_A_ROW = 300;
 
@@ -21,7 +22,8 @@ export class Connection {
   #work = Promise.resolve();
   #waitingFrames = 0;
   #refusalsInARow = 0;
-  #answeredPing = true;
+  #hasPulse = true;
+  #nextFreePing = 0;
 
   constructor(socket, context) {
     this.#socket = socket;
@@ -29,7 +31,7 @@ export class Connection {
     this.#authDeadline = setTimeout(() => socket.close(CLOSE_CODES.authTimeout), AUTH_DEADLINE_MS);
     socket.on("message", (bytes, isBinary) => this.#queue(bytes, isBinary));
     socket.on("ping", () => this.#dropIfNotReading());
-    socket.on("pong", () => (this.#answeredPing = true));
+    socket.on("pong", () => (this.#hasPulse = true));
     socket.on("close", () => clearTimeout(this.#authDeadline));
     // By now ws has closed the socket with the code for the client's fault.
     socket.on("error", () => {});
@@ -55,9 +57,9 @@ export class Connection {
   }
 
   checkPulse() {
-    if (this.#answeredPing) this.#socket.ping();
+    if (this.#hasPulse) this.#socket.ping();
     else this.#socket.terminate();
-    this.#answeredPing = false;
+    this.#hasPulse = false;
   }
 
   async finish() {
@@ -112,14 +114,21 @@ export class Connection {
   }
 
   async #takeMessage(frame, fault) {
+    if (frame?.type === "ping") return this.#answerPing();
     await this.#context.countFrame(this.#userId);
     if (fault) throw fault;
-    // Browsers hide the protocol's own pings, so this is how an app finds out that its link is dead.
-    if (frame.type === "ping") return this.send({ type: "pong" });
 
     const draft = parseInput(sendFrameSchema, frame);
     const original = await this.#context.sendMessage(await this.#identify(), draft);
     if (original) this.send({ type: "message:new", ...original });
+  }
+
+  // Browsers hide the protocol's own pings, so an app sends this frame to find out whether its link is dead.
+  // An occasional one is not counted, so that idle sockets cost the database nothing.
+  async #answerPing() {
+    if (performance.now() < this.#nextFreePing) await this.#context.countFrame(this.#userId);
+    this.#nextFreePing = performance.now() + FREE_PING_MS;
+    this.send({ type: "pong" });
   }
 
   async #identify() {

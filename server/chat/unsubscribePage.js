@@ -9,7 +9,7 @@ const STYLE = `
   .action { display: block; box-sizing: border-box; width: 100%; padding: 12px; border: 0; border-radius: 12px;
     font: inherit; font-weight: 700; text-decoration: none; cursor: pointer }
   @media (prefers-color-scheme: dark) {
-    body { background: #12141c; color: #e8e9ee } main { background: #1e212d } h1 { color: #c5cdff }
+    body { background: #10131f; color: #e9ebf4 } main { background: #1c2033 } h1 { color: #dbe1ff }
   }`;
 
 const page = (heading, text, action = `<a class="action" href="/app/">Open Belltower</a>`) => `<!doctype html>

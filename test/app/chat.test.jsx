@@ -100,6 +100,16 @@ test("a live message that overtakes a missed one leaves no hole", async () => {
   await waitFor(() => expect(shown()).toEqual(["Line 3", "Line 2", "Line 1"]));
 });
 
+test("a message heard long before a thread is first opened does not hide those between", async () => {
+  await open("messages", { "GET /threads/t1/messages": { ...page(line(91), line(90)), nextCursor: "more" } });
+  await screen.findByText("Line 1");
+  await deliver({ type: "message:new", ...line(2) });
+  await press(/2 unread/);
+
+  await screen.findByRole("button", { name: "Show earlier messages" });
+  expect(shown()).toEqual(["Line 91", "Line 90"]);
+});
+
 test("a message that arrives in the background is read only on return", async () => {
   const server = await open("messages/t1");
   const lastMark = () => server.calls("PUT /threads/t1/read").at(-1).body.seq;

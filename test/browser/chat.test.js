@@ -30,8 +30,7 @@ async function write(page, text) {
   await button(page, "Send").click();
 }
 
-// The list is drawn from the bottom up.
-const shownOn = async (page) => (await page.getByTestId("message").allTextContents()).reverse();
+const shownOn = (page) => page.getByTestId("message").allTextContents();
 const assertShown = (page, texts) => eventually(async () => assert.deepEqual(await shownOn(page), texts));
 
 /** Relays the page's socket, cuts it at the first frame of type `cutAt`, and keeps it cut until mended. */
@@ -144,9 +143,11 @@ test("scrolling back loads a long conversation to its start", async (t) => {
   await page.getByText("Message 120").waitFor();
 
   await eventually(async () => {
-    await page.getByRole("log").evaluate((list) => (list.scrollTop = list.scrollHeight));
-    assert.deepEqual((await shownOn(page)).slice(0, 2), ["Message 1", "Message 2"]);
+    await page.getByRole("log").evaluate((list) => (list.scrollTop = -list.scrollHeight));
+    assert.deepEqual(await shownOn(page), await storedBodies(buyer, thread, "?limit=120"));
   });
+  await button(page, "Go to the latest message").click();
+  await button(page, "Go to the latest message").waitFor({ state: "detached" });
 });
 
 test("a seller blocks a buyer from the thread, and the buyer's next message is refused", async (t) => {

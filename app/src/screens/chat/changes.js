@@ -52,10 +52,13 @@ export function withReadMark(state, threadId, seq) {
   return thread ? counted({ ...state.threads, [threadId]: readUpTo(thread, seq) }) : state;
 }
 
-/** Adds stored messages, and takes those that `userId` sent out of the outbox. `complete` is a seq up to which none are missing. */
+/** Adds stored messages, and takes `userId`'s own out of the outbox. None are missing up to the seq `complete`. */
 export function withMessages(state, threadId, arrivals, { userId, complete, hasOlder }) {
   const { [threadId]: history = NO_HISTORY, ...others } = state.histories;
-  const bySeq = new Map([...arrivals, ...history.messages].map((message) => [message.seq, message]));
+  // Messages heard live may lie far behind the first page fetched, and would hide the hole between.
+  const isFirstPage = history.syncedSeq === null && complete !== undefined;
+  const known = history.messages.filter(({ seq }) => !isFirstPage || seq > complete);
+  const bySeq = new Map([...arrivals, ...known].map((message) => [message.seq, message]));
   const messages = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 
   let syncedSeq = complete === undefined ? history.syncedSeq : Math.max(complete, history.syncedSeq ?? 0);

@@ -3,13 +3,13 @@ import { formatPrice } from "../../../../../domain/listings";
 import { thumbnailPath } from "../../../../../domain/photos";
 import { Picture, Pill, Text, Touchable } from "../../../components";
 import { navigate } from "../../../utils/navigation";
-import { markOf, subjectOf } from "../labels";
+import { listingMarkOf, subjectOf } from "../labels";
 import useStyles from "./styles";
 
 export default function ListingCard({ thread }) {
   const styles = useStyles();
   const { listing } = thread;
-  const mark = markOf(thread);
+  const mark = listingMarkOf(thread);
   const Card = listing ? Touchable : View;
   const open = () => navigate("ListingDetail", { id: listing.id });
 
@@ -20,7 +20,7 @@ export default function ListingCard({ thread }) {
         <Text variant="strong" color={listing ? "title" : "secondary"} numberOfLines={mark ? 1 : 2}>
           {subjectOf(thread)}
         </Text>
-        {mark && <Pill {...mark} />}
+        {mark && <Pill tone="warning" label={mark} />}
       </View>
       {listing && (
         <Text variant="heading" color="price">

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { campusDate } from "../../../../../domain/time";
 import { Button, IconButton, LoadState, ScrollArea } from "../../../components";
@@ -11,8 +11,9 @@ import Bubble from "./Bubble";
 import Opening from "./Opening";
 import { toRows } from "./rows";
 import useStyles from "./styles";
+import Transcript from "./Transcript";
 
-const FAR_FROM_LATEST = 400;
+const NEAR = 400;
 
 function useRows(threadId, userId) {
   const timeZone = useTimeZone();
@@ -31,20 +32,31 @@ export default function Messages({ thread, userId, canSend, status }) {
   const list = useRef(null);
   const rows = useRows(thread.id, userId);
   const hasOlder = useChat((chat) => historyOf(chat, thread.id).hasOlder);
-  const [loadingOlder, setLoadingOlder] = useState(false);
+  const [olderPage, setOlderPage] = useState("idle");
   const [scrolledBack, setScrolledBack] = useState(false);
 
-  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const ownLatestId = rows[0]?.own && rows[0].id;
+  const showLatest = () => list.current?.showLatest();
+  const ownLatestId = rows.at(-1)?.own && rows.at(-1).id;
   useEffect(() => {
     if (ownLatestId) showLatest();
   }, [ownLatestId]);
 
   async function showOlder() {
-    if (!hasOlder || loadingOlder) return;
-    setLoadingOlder(true);
-    await loadOlder(thread.id).catch(toastError);
-    setLoadingOlder(false);
+    setOlderPage("loading");
+    try {
+      await loadOlder(thread.id);
+      setOlderPage("idle");
+    } catch (error) {
+      setOlderPage("failed");
+      toastError(error);
+    }
+  }
+
+  function followScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const fromLatest = Math.abs(contentOffset.y);
+    const fromOldest = contentSize.height - layoutMeasurement.height - fromLatest;
+    setScrolledBack(fromLatest > NEAR);
+    if (hasOlder && olderPage === "idle" && fromOldest < NEAR) showOlder();
   }
 
   if (rows.length === 0 && !hasOlder) {
@@ -52,23 +64,19 @@ export default function Messages({ thread, userId, canSend, status }) {
     return <ScrollArea>{isNew ? <Opening thread={thread} /> : <LoadState status={status} />}</ScrollArea>;
   }
 
-  const older = <Button variant="text" label="Show earlier messages" loading={loadingOlder} onPress={showOlder} />;
+  const { displayName } = thread.otherUser;
+  const older = (
+    <Button variant="text" label="Show earlier messages" loading={olderPage === "loading"} onPress={showOlder} />
+  );
   return (
     <View style={styles.fill}>
-      <FlatList
+      <Transcript
         ref={list}
-        inverted
-        role="log"
-        aria-label={`Conversation with ${thread.otherUser.displayName}`}
-        tabIndex={0}
-        data={rows}
-        renderItem={({ item }) => <Bubble {...item} senderName={thread.otherUser.displayName} canSend={canSend} />}
-        initialNumToRender={20}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        onScroll={({ nativeEvent }) => setScrolledBack(nativeEvent.contentOffset.y > FAR_FROM_LATEST)}
-        onEndReached={showOlder}
-        ListFooterComponent={hasOlder ? older : null}
+        aria-label={`Conversation with ${displayName}`}
+        rows={rows}
+        renderRow={(row) => <Bubble key={row.id} {...row} senderName={displayName} canSend={canSend} />}
+        top={hasOlder ? older : null}
+        onScroll={followScroll}
         contentContainerStyle={styles.messages}
       />
       {scrolledBack && (

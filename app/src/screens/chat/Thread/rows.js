@@ -11,7 +11,7 @@ function timeMark({ sentAt }, previous, today, timeZone) {
   return runsOn ? null : `${formatDay(date, today)} ${formatTime(sentAt, timeZone)}`;
 }
 
-/** What the list draws, newest first. A new day or a pause gets a time mark, and the last confirmed message "Sent". */
+/** What the list draws, oldest first. A new day or a pause gets a time mark, and the last confirmed message "Sent". */
 export function toRows({ messages, unconfirmed, sending, userId, today, timeZone }) {
   const stored = messages.map((message, index) => {
     const own = message.senderId === userId;
@@ -24,7 +24,8 @@ export function toRows({ messages, unconfirmed, sending, userId, today, timeZone
     own: true,
     state: sending.includes(message.clientId) ? "sending" : "unsent",
   }));
-  return [...stored, ...waiting]
-    .map((row, index, rows) => ({ ...row, continues: !row.mark && rows[index - 1]?.own === row.own }))
-    .reverse();
+  return [...stored, ...waiting].map((row, index, rows) => ({
+    ...row,
+    continues: !row.mark && rows[index - 1]?.own === row.own,
+  }));
 }

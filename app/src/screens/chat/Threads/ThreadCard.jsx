@@ -5,7 +5,7 @@ import { formatAge } from "../../../../../domain/time";
 import { AccentCard, Avatar, Badge, Picture, Pill, Text } from "../../../components";
 import { navigate } from "../../../utils/navigation";
 import { useTimeZone } from "../../campus/store";
-import { markOf, subjectOf } from "../labels";
+import { listingMarkOf, subjectOf } from "../labels";
 import { useChat } from "../store";
 import useStyles from "./styles";
 
@@ -23,15 +23,8 @@ export default memo(function ThreadCard({ thread, userId, now }) {
   );
   const age = formatAge(thread.lastMessageAt, now, useTimeZone());
   const preview = previewOf(thread, userId, unsent).replace(/\s+/g, " ");
-  const mark = markOf(thread);
-  const spoken = [
-    otherUser.displayName,
-    subjectOf(thread),
-    mark?.label,
-    unreadCount && `${unreadCount} unread`,
-    preview,
-    age,
-  ];
+  const mark = listingMarkOf(thread);
+  const spoken = [otherUser.displayName, subjectOf(thread), mark, unreadCount && `${unreadCount} unread`, preview, age];
 
   const picture = (
     <View>
@@ -56,7 +49,7 @@ export default memo(function ThreadCard({ thread, userId, now }) {
         <Text variant="caption" numberOfLines={1} style={styles.subject}>
           {subjectOf(thread)}
         </Text>
-        {mark && <Pill {...mark} />}
+        {mark && <Pill tone="warning" label={mark} />}
       </View>
       <View style={styles.line}>
         <Text numberOfLines={1} style={[styles.preview, unreadCount > 0 && styles.unread, unsent && styles.unsent]}>

@@ -1,7 +1,6 @@
 import { useMemo, useState } from "react";
 import { EmptyState, List, Screen, SegmentedTabs } from "../../../components";
 import { useUser } from "../../../session";
-import { useTheme } from "../../../theme";
 import { openTab } from "../../../utils/navigation";
 import { useNow } from "../../../utils/useNow";
 import { useRefresh } from "../../../utils/useRefresh";
@@ -33,7 +32,6 @@ function useConversations() {
 }
 
 export default function Threads() {
-  const { columns } = useTheme();
   const userId = useUser()?.id;
   const now = useNow();
   const status = useRefresh(refreshThreads);
@@ -48,7 +46,6 @@ export default function Threads() {
       <List
         status={status}
         data={conversations.filter((thread) => side === "all" || thread[side] === userId)}
-        columns={columns}
         renderItem={({ item }) => <ThreadCard thread={item} userId={userId} now={now} />}
         empty={
           <EmptyState icon="chatbubbles-outline" title="No messages yet" message={WHEN_EMPTY[side]} action={browse} />
