@@ -1,5 +1,5 @@
 import { useTransition } from "react";
-import { Button, ButtonRow, IconText } from "../../../components";
+import { Banner, Button, ButtonRow, IconText } from "../../../components";
 import { requireAccount } from "../../../session";
 import { navigate } from "../../../utils/navigation";
 import { toastError } from "../../../utils/toast";
@@ -13,7 +13,7 @@ export function BuyerFooter({ listing }) {
     startOpening(() => openThread(listing.id).then(({ id }) => navigate("Thread", { id }), toastError));
 
   if (listing.status !== "active") {
-    return <Button disabled variant="secondary" color="secondary" label="This item has been sold" />;
+    return <Banner tone="neutral" icon="checkmark-circle-outline" title="This item has been sold" />;
   }
   return (
     <Button

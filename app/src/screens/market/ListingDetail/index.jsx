@@ -51,7 +51,7 @@ export default function ListingDetail({ navigation, route }) {
           <Row
             leading={<Avatar name={sellerName} />}
             title={sellerName}
-            subtitle="Email confirmed · See all listings"
+            subtitle="See all their listings"
             onPress={() => navigation.navigate("Seller", { id: sellerId })}
           />
         </Group>

@@ -8,9 +8,9 @@ export default defineStyles(({ card, colors, gap, gutter, scale, target, wide })
     sections: { gap, ...(wide && { flex: 1 }) },
 
     page: { flexGrow: 1 },
-    slide: { aspectRatio: wide ? 1 : 4 / 3, overflow: "hidden" },
+    slide: { aspectRatio: 4 / 3, overflow: "hidden" },
     // Blurring fades a picture's edges, so they are kept out of sight.
-    backdrop: { position: "absolute", inset: -48 },
+    backdrop: { position: "absolute", inset: -48, opacity: 0.4 },
     photo: { flex: 1, backgroundColor: "transparent" },
     previous: { ...arrow, left: scale(8) },
     next: { ...arrow, right: scale(8) },

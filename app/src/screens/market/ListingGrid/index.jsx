@@ -1,24 +1,41 @@
 import { formatAge } from "../../../../../domain/time";
-import { List } from "../../../components";
+import { Banner, List } from "../../../components";
 import { useTheme } from "../../../theme";
 import { useNow } from "../../../utils/useNow";
 import { useTimeZone } from "../../campus/store";
 import GridSkeleton from "./GridSkeleton";
 import ListingCard from "./ListingCard";
+import useStyles from "./styles";
 
 const TABLET_CARD_WIDTH = 220;
 
-/** An endless grid for a `status` from useListings. Other props go to the List. */
-export default function ListingGrid({ status, ...props }) {
+/** An endless grid for a `status` from useListings, under a `header` that scrolls with it. Other props go to the List. */
+export default function ListingGrid({ status, header, ...props }) {
+  const styles = useStyles();
   const { contentWidth, largeText } = useTheme();
   const now = useNow();
   const timeZone = useTimeZone();
   const columns = Math.max(2, Math.floor(contentWidth / TABLET_CARD_WIDTH)) - (largeText ? 1 : 0);
+  // Offline, the bar under the screen's title says this already.
+  const unconfirmed = Boolean(status.error) && status.error.code !== "offline" && status.items.length > 0;
 
   return (
     <List
       status={status}
       columns={columns}
+      ListHeaderComponent={
+        <>
+          {header}
+          {unconfirmed && (
+            <Banner
+              tone="warning"
+              message="The latest listings didn’t load. These are saved ones."
+              action={{ label: "Try again", onPress: status.refresh }}
+              style={styles.warning}
+            />
+          )}
+        </>
+      }
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={9}

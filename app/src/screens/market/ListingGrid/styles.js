@@ -9,6 +9,7 @@ export default defineStyles(({ card, colors, gap, scale }) => ({
   words: { flexGrow: 1, gap: scale(2), padding: scale(10) },
   price: { fontSize: scale(18) },
   facts: { marginTop: "auto" },
+  warning: { marginBottom: gap },
   blankRows: { gap },
   blankRow: { flexDirection: "row", gap },
   blankLine: { height: scale(12), marginVertical: scale(6), borderRadius: scale(6), backgroundColor: colors.divider },

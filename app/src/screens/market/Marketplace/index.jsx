@@ -47,7 +47,7 @@ export default function Marketplace({ navigation }) {
       <ListingGrid
         ref={grid}
         status={listings}
-        ListHeaderComponent={<Shortcuts filters={filters} />}
+        header={<Shortcuts filters={filters} />}
         empty={narrowsListings(filters) ? NO_MATCH : NOTHING_LISTED}
       />
     </Screen>

@@ -58,7 +58,7 @@ export default function Seller({ route }) {
     >
       <ListingGrid
         status={listings}
-        ListHeaderComponent={<Introduction name={name} seller={seller.data} />}
+        header={<Introduction name={name} seller={seller.data} />}
         empty={
           <EmptyState
             icon="pricetags-outline"
