@@ -1,7 +1,7 @@
 import { DAYS_UNTIL_STALE } from "../../domain/listings.js";
 import { dailyAt } from "../jobs/schedules.js";
 import { queueMail } from "../mail/outbox.js";
-import { archiveOldSales, claimStaleListings } from "./queries.js";
+import { archiveOldSales, claimStaleListings, forgetUnusedWords } from "./queries.js";
 
 const stillForSaleMail = (titles, publicUrl) => ({
   subject:
@@ -25,4 +25,5 @@ const askSellers = (db, publicUrl) =>
 export const marketJobs = ({ db, settings: { campus, publicUrl } }) => [
   { name: "mail:still-for-sale", dueSince: dailyAt("10:00", campus.timeZone), run: () => askSellers(db, publicUrl) },
   { name: "clean:old-sales", dueSince: dailyAt("03:30", campus.timeZone), run: () => archiveOldSales(db) },
+  { name: "clean:listing-words", dueSince: dailyAt("03:30", campus.timeZone), run: () => forgetUnusedWords(db) },
 ];

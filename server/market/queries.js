@@ -98,3 +98,13 @@ export const claimStaleListings = (tx) =>
 
 export const archiveOldSales = (db) =>
   db.run(sql`UPDATE listings SET archived = true WHERE NOT archived AND sold_at < now() - interval '8 days'`);
+
+export const forgetUnusedWords = (db) =>
+  db.transaction(async (tx) => {
+    // Waits for listings that are being written, whose trigger may have found a word here and counts on it.
+    await tx.run(sql`LOCK listing_words IN SHARE ROW EXCLUSIVE MODE`);
+    return tx.run(sql`
+      DELETE FROM listing_words WHERE hash IN (
+        SELECT hash FROM listing_words
+        EXCEPT SELECT hashtextextended(word, 0) FROM ts_stat('SELECT search FROM listings'))`);
+  });

@@ -40,8 +40,8 @@ CREATE INDEX listings_dearest ON listings ((status = 'active'), price_cents, cre
 CREATE INDEX listings_search ON listings USING gin (search) WITH (fastupdate = off) WHERE NOT archived;
 CREATE TRIGGER listings_changed AFTER INSERT OR UPDATE OR DELETE ON listings EXECUTE FUNCTION announce_change();
 
--- Every word that a listing has held, so that a forgiving search can drop the spellings that occur nowhere.
--- As hashes they keep nobody's text past its deletion. A repeated hash does no harm, so writers never wait here.
+-- The words in listings that a typing slip could stand for, so that a forgiving search can drop the spellings that
+-- occur nowhere. They are hashed because a deleted one stays until night. Repeats do no harm, and spare writers a lock.
 CREATE TABLE listing_words (hash bigint NOT NULL);
 CREATE INDEX listing_words_hash ON listing_words (hash);
 
@@ -51,7 +51,7 @@ CREATE FUNCTION note_listing_words() RETURNS trigger LANGUAGE plpgsql
 BEGIN
   INSERT INTO listing_words
   SELECT hashtextextended(word, 0) FROM unnest(tsvector_to_array(NEW.search)) AS word
-  WHERE (SELECT count(*) FROM listing_words WHERE hash = hashtextextended(word, 0)) = 0;
+  WHERE word ~ '^[a-z]{3,}$' AND (SELECT count(*) FROM listing_words WHERE hash = hashtextextended(word, 0)) = 0;
   RETURN NULL;
 END $$;
 CREATE TRIGGER listing_words_noted AFTER INSERT OR UPDATE OF search ON listings

@@ -92,6 +92,20 @@ test("search finds a course, either ISBN, a prefix, an accent and one wrong lett
   assert.deepEqual(await gridTitles(guest, { q: "hard" }), []);
 });
 
+test("the word list holds no numbers, and loses the words of what was deleted", async () => {
+  await sell(ada, { title: "Kayak paddle", description: "5555550123" });
+  await sell(ben, { title: "Paddle" });
+  await db.run(sql`DELETE FROM users WHERE id = ${ada.id}`);
+  const known = () =>
+    db.rows(sql`
+      SELECT word FROM unnest('{5555550123,kayak,paddle}'::text[]) AS word
+      WHERE hashtextextended(word, 0) IN (SELECT hash FROM listing_words) ORDER BY word`);
+  assert.deepEqual(await known(), [{ word: "kayak" }, { word: "paddle" }]);
+  await server.runJob("clean:listing-words");
+  assert.deepEqual(await known(), [{ word: "paddle" }]);
+  assert.deepEqual(await gridTitles(guest, { q: "padle" }), ["Paddle"]);
+});
+
 test("a common word and a rare one both give every match in price order", async () => {
   const count = MANY_MATCHES + 100;
   await db.run(sql`
