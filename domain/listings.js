@@ -26,6 +26,11 @@ export const DAYS_UNTIL_STALE = 30;
 export const MAX_SAVED_SEARCHES = 20;
 export const MAX_NEW_MATCHES = 99;
 
+const MARKS = { sold: "Sold", hidden: "Hidden" };
+
+/** The word that a listing is badged with, if any. */
+export const markOf = ({ status, reserved }) => MARKS[status] ?? (reserved ? "Reserved" : null);
+
 /** Only these listings keep a course code and an ISBN. */
 export const isTextbook = ({ category }) => category === "textbooks";
 

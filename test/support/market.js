@@ -1,10 +1,7 @@
 import assert from "node:assert/strict";
-import sharp from "sharp";
+import { flatImage } from "./photos.js";
 
-export const plainPhoto = (background = "teal") =>
-  sharp({ create: { width: 64, height: 48, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
+export const plainPhoto = (color) => flatImage(64, 48, color).jpeg().toBuffer();
 
 export const uploadPhoto = async (account) => (await account.upload(await plainPhoto())).body.key;
 

@@ -1,4 +1,4 @@
-import { markOf } from "../market/listingMark";
+import { markOf } from "../../../../domain/listings";
 
 export const subjectOf = ({ listing }) => listing?.title ?? "Listing no longer available";
 

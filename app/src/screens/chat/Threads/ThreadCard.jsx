@@ -1,3 +1,4 @@
+import { markOf } from "../../../../../domain/listings";
 import { memo } from "react";
 import { View } from "react-native";
 import { thumbnailPath } from "../../../../../domain/photos";

@@ -1,10 +1,9 @@
 import { View } from "react-native";
-import { CONDITION_LABELS, formatPrice, LISTING_CATEGORY_LABELS } from "../../../../../domain/listings";
+import { CONDITION_LABELS, formatPrice, LISTING_CATEGORY_LABELS, markOf } from "../../../../../domain/listings";
 import { formatAge } from "../../../../../domain/time";
 import { IconText, Pill, SectionCard, Text } from "../../../components";
 import { useNow } from "../../../utils/useNow";
 import { useTimeZone } from "../../campus/store";
-import { markOf } from "../listingMark";
 import useStyles from "./styles";
 
 const factsOf = ({ courseCode, isbn, pickupPlace }) =>

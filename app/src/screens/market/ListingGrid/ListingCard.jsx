@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
-import { CONDITION_LABELS, formatPrice } from "../../../../../domain/listings";
+import { CONDITION_LABELS, formatPrice, markOf } from "../../../../../domain/listings";
 import { thumbnailPath } from "../../../../../domain/photos";
 import { Picture, Pill, Text, Touchable } from "../../../components";
-import { markOf } from "../listingMark";
 import useStyles from "./styles";
 
 function ListingCard({ listing, age }) {

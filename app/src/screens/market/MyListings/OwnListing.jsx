@@ -1,9 +1,8 @@
 import { View } from "react-native";
-import { formatPrice } from "../../../../../domain/listings";
+import { formatPrice, markOf } from "../../../../../domain/listings";
 import { thumbnailPath } from "../../../../../domain/photos";
 import { AccentCard, ActionMenu, Button, Picture, Pill, Text } from "../../../components";
 import { navigate } from "../../../utils/navigation";
-import { markOf } from "../listingMark";
 import { sellerActions } from "../sellerActions";
 import useStyles from "./styles";
 
