@@ -9,11 +9,11 @@ const KEYWORDS = [
   ],
   [
     "talk",
-    /\b(lectures?|seminars?|colloqui\w+|talks?|panel|symposium|keynote|webinar|conference|defense|info(rmation)? session)\b/i,
+    /\b(lectures?|seminars?|colloqui\w+|talks?|panel|symposium|keynote|webinar|conference|summit|debate|(?<!self.)defense|info(rmation)? (session|night))\b/i,
   ],
   [
     "show",
-    /\b(concerts?|recitals?|orchestra|choir|jazz|musical|opera|theat(er|re)|comedy|improv|open mic|karaoke|ballet|a cappella)\b/i,
+    /\b(concerts?|recitals?|orchestra|choir|jazz|musical|opera|theat(er|re)|comedy|improv|open mic|karaoke|ballet|a cappella|(talent|step|stroll|fashion|drag|magic) show|lip sync|disco)\b/i,
   ],
   [
     "game",

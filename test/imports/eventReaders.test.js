@@ -96,6 +96,16 @@ test("Sidearm's results, unannounced times and away games", async () => {
   assert.equal(events[3].location, "North Courts");
 });
 
+test("a campus calendar's games are marked too, but not its other sports events", async () => {
+  const marksOf = async (title) => {
+    const { timeTba, away } = await one(vevent("a", title, "20300309", "CATEGORIES:Athletics"));
+    return [timeTba, away];
+  };
+  assert.deepEqual(await marksOf("(Soccer) Owls at Fisk"), [true, true]);
+  assert.deepEqual(await marksOf("Soccer vs. Fisk"), [true, false]);
+  assert.deepEqual(await marksOf("Intramural sign-up at the gym"), [false, false]);
+});
+
 test("dates of one series share a key, though each has its own UID", async () => {
   const meeting = (id, host) => vevent(id, "Weekly meeting", `2030030${id}T180000Z`, `X-HOSTS:${host}`);
   const { events } = await readText(calendar([meeting(1, "Chess"), meeting(2, "Chess"), meeting(3, "Go")]));

@@ -1,6 +1,6 @@
 import { FeedError } from "../FeedError.js";
 import { plainLine } from "../plainText.js";
-import { digest } from "./collections.js";
+import { digest } from "./digest.js";
 
 const MAX_EVENTS = 100_000;
 const STORABLE_ID = /^[^\p{Cc}\p{Cs}]{1,400}$/u;

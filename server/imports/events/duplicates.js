@@ -1,6 +1,6 @@
+import { groupBy } from "../../../domain/groupBy.js";
 import { searchWords } from "../../../domain/search.js";
 import { campusDate } from "../../../domain/time.js";
-import { groupBy } from "./collections.js";
 
 const FILLER = new Set([
   "a",

@@ -1,4 +1,5 @@
-import { digest, groupBy } from "./collections.js";
+import { groupBy } from "../../../domain/groupBy.js";
+import { digest } from "./digest.js";
 import { readProperties, splitCalendar } from "./ical/components.js";
 import { occurrencesOf } from "./ical/occurrences.js";
 import { isYes, readSchedule } from "./ical/schedule.js";

@@ -1,5 +1,5 @@
+import { groupBy } from "../../../domain/groupBy.js";
 import { campusDate } from "../../../domain/time.js";
-import { groupBy } from "./collections.js";
 
 // LiveWhale and WordPress build a UID from a lasting number and the event's times.
 const TIMES_IN_UID = /^\d{8}T\d{6}Z-(?=\d+@)|(?<=^\d+)-\d{9,10}-\d{9,10}(?=@)/;

@@ -4,9 +4,9 @@ import { pictureType } from "../../../domain/pictures.js";
 import { searchWords } from "../../../domain/search.js";
 import { HOUR } from "../../../domain/time.js";
 import { plainLine, plainText } from "../plainText.js";
-import { digest } from "./collections.js";
+import { digest } from "./digest.js";
 import { categoryOf } from "./meaning/category.js";
-import { awayTest, isListedAsAway } from "./meaning/games.js";
+import { awayTest, isListedAsAway, isListedGame } from "./meaning/games.js";
 import { readTitle } from "./meaning/title.js";
 
 const ASSUMED_LENGTH = 2 * HOUR;
@@ -32,7 +32,7 @@ export function normalize(entries, source) {
       end: end > start ? end : start + ASSUMED_LENGTH,
       endKnown: end > start,
       allDay,
-      timeTba: allDay && source.type === "athletics",
+      timeTba: allDay && (source.type === "athletics" || isListedGame(text)),
       cancelled: entry.cancelled || calledOff,
       sourceType: source.type,
       sourceUrl: webLink(entry.link) ?? webLink(source.pageUrl) ?? null,

@@ -2,7 +2,7 @@ import { parentPort, workerData } from "node:worker_threads";
 import { constants, gunzipSync, gzipSync } from "node:zlib";
 import { download } from "../download.js";
 import { FeedError } from "../FeedError.js";
-import { digest } from "./collections.js";
+import { digest } from "./digest.js";
 import { readFeed } from "./readFeed.js";
 
 // Handed over in parts, so that unpacking them never holds up the server's thread for long.

@@ -1,4 +1,4 @@
-import { groupBy } from "../collections.js";
+import { groupBy } from "../../../../domain/groupBy.js";
 
 const SIDE = /\s(at|@|vs\.?|versus)\s/i;
 // "Springfield, IL", "Springfield, Ill., Memorial Field" or "Dublin, Ireland, Croke Park", but not "Field House, Court 2".
@@ -22,5 +22,7 @@ export function awayTest(games) {
   return (game) => visiting(game) || elsewhere(townOf(game));
 }
 
-/** On a campus calendar "at" mostly names a place, so only a title such as "(Baseball) Northfield at Lakeside" counts. */
-export const isListedAsAway = (event) => event.category === "sports" && /^\(.+\) /.test(event.title) && visiting(event);
+/** On a campus calendar "at" mostly names a place, so it counts only in a title such as "(Baseball) Ames at Bard". */
+export const isListedGame = ({ category, title }) => category === "sports" && /\svs\.?\s|^\([^)]+\) /i.test(title);
+
+export const isListedAsAway = (event) => isListedGame(event) && visiting(event);
