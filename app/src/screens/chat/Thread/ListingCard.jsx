@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { formatPrice, markOf } from "../../../../../domain/listings";
+import { formatPrice } from "../../../../../domain/listings";
 import { thumbnailPath } from "../../../../../domain/photos";
 import { Picture, Pill, Text, Touchable } from "../../../components";
 import { navigate } from "../../../utils/navigation";

@@ -1,4 +1,3 @@
-import { markOf } from "../../../../../domain/listings";
 import { memo } from "react";
 import { View } from "react-native";
 import { thumbnailPath } from "../../../../../domain/photos";
