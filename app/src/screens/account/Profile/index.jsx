@@ -11,6 +11,12 @@ import NotificationsGroup from "./NotificationsGroup";
 import SignOutGroup from "./SignOutGroup";
 import useStyles from "./styles";
 
+const LinkCard = ({ screen, ...row }) => (
+  <Group>
+    <Row {...row} onPress={() => navigate(screen)} />
+  </Group>
+);
+
 export default function Profile() {
   const styles = useStyles();
   const user = useUser();
@@ -30,28 +36,24 @@ export default function Profile() {
       <View style={styles.columns}>
         <View style={styles.column}>
           {user?.role === "moderator" && !user.banned && (
-            <Group>
-              <Row
-                icon="shield-checkmark-outline"
-                title="Moderation"
-                subtitle="Events, reports and announcements"
-                onPress={() => navigate("Moderation")}
-              />
-            </Group>
+            <LinkCard
+              screen="Moderation"
+              icon="shield-checkmark-outline"
+              title="Moderation"
+              subtitle="Events, reports and announcements"
+            />
           )}
           <ActivityGroup />
           {user && <NotificationsGroup />}
         </View>
         <View style={styles.column}>
           {user && <AccountGroup user={user} />}
-          <Group>
-            <Row
-              icon="information-circle-outline"
-              title="About"
-              subtitle="Community rules, privacy and contact"
-              onPress={() => navigate("About")}
-            />
-          </Group>
+          <LinkCard
+            screen="About"
+            icon="information-circle-outline"
+            title="About"
+            subtitle="Community rules, privacy and contact"
+          />
           {user && <SignOutGroup />}
         </View>
       </View>
