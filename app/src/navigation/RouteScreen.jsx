@@ -2,18 +2,17 @@ import { useState } from "react";
 import { LoadState, Screen } from "../components";
 import { refreshCampus, useCampus } from "../screens/campus/store";
 import AccountGate from "../session/AccountGate";
-import { checkConnectivity } from "../utils/connectivity";
-import { ApiError } from "../utils/http/ApiError";
 import { restoreStores } from "../utils/storage";
 import { useRefresh } from "../utils/useRefresh";
 
 const loaded = new Map();
 
 async function loadScreen(definition) {
-  const module = await definition.load().catch((error) => {
+  const module = await definition.load().catch(async (error) => {
     if (error.name !== "AsyncRequireError") throw error;
-    checkConnectivity();
-    throw new ApiError({ code: "offline", message: error.message });
+    // This throws when the server is out of reach. If it answers, the file went with an older version.
+    await refreshCampus();
+    throw new Error("Belltower may have been updated. Reload the page to continue.");
   });
   // The screen may have brought a store of its own.
   await restoreStores();

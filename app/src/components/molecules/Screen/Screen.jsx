@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "../../atoms/IconButton/IconButton";
 import Header from "../Header/Header";
@@ -36,7 +36,17 @@ export default function Screen({ title, right, toolbar, footer, scroll = true, c
       <Header title={title} left={tab?.left ?? back} right={right ?? tab?.right} />
       <OfflineBar />
       <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {toolbar ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            scrollsToTop={false}
+            style={styles.toolbarRoom}
+            contentContainerStyle={styles.toolbar}
+          >
+            {toolbar}
+          </ScrollView>
+        ) : null}
         {scroll ? <ScrollArea {...scrollProps}>{children}</ScrollArea> : <View style={styles.body}>{children}</View>}
       </View>
       <View style={[footer ? styles.footer : null, { paddingBottom: homeBar }]}>

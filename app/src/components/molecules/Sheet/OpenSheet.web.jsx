@@ -16,7 +16,11 @@ const settle = (offset) =>
     useNativeDriver: false,
   }).start();
 
-function OpenSheet({ title, onClose, footer, children }) {
+/**
+ * The web's sheet is a modal dialog, which keeps focus inside it and closes on Escape. It also spares the page
+ * the animation and gesture libraries that the phone's sheet needs.
+ */
+export default function OpenSheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
@@ -48,12 +52,4 @@ function OpenSheet({ title, onClose, footer, children }) {
       </Animated.View>
     </Modal>
   );
-}
-
-/**
- * The web's sheet is a modal dialog, which keeps focus inside it and closes on Escape. It also spares the page
- * the animation and gesture libraries that the phone's sheet needs.
- */
-export default function Sheet({ visible, ...props }) {
-  return visible ? <OpenSheet {...props} /> : null;
 }
