@@ -89,6 +89,17 @@ test("each screen has an address that survives Back and a reload", async (t) => 
   assert.equal(await page.title(), "Campus · Belltower");
 });
 
+test("a sheet does not stay over another screen after the browser's Back", async (t) => {
+  const page = await openPhone(t, browser, server);
+  await page.goto("/app/");
+  await page.getByRole("tab", { name: "Campus" }).click();
+  await button(page, "Call 911").click();
+  await page.getByRole("dialog").waitFor();
+  await page.goBack();
+  await page.getByRole("heading", { name: "Belltower" }).waitFor();
+  assert.equal(await page.getByRole("dialog").count(), 0);
+});
+
 test("an unknown address says so, and Back from a link stays in the app", async (t) => {
   const page = await openPhone(t, browser, server);
   await page.goto("/app/no/such/page");

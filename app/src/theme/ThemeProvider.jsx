@@ -8,20 +8,8 @@ import { createTheme } from "./createTheme";
 import { ThemeContext } from "./index";
 import { paperTheme } from "./libraryThemes";
 
-// The Material names that Paper and its date pickers ask for.
-const IONICON_FOR = {
-  "calendar-blank": "calendar-outline",
-  check: "checkmark",
-  "chevron-left": "chevron-back",
-  "chevron-right": "chevron-forward",
-  "clock-outline": "time-outline",
-  "keyboard-outline": "keypad-outline",
-  "menu-down": "caret-down",
-  "menu-up": "caret-up",
-};
-
 const paperSettings = {
-  icon: ({ name, color, size }) => <Ionicons aria-hidden name={IONICON_FOR[name] ?? name} color={color} size={size} />,
+  icon: ({ name, color, size }) => <Ionicons aria-hidden name={name} color={color} size={size} />,
 };
 
 export default function ThemeProvider({ children }) {

@@ -20,8 +20,6 @@ export function paperTheme({ dark, colors }, reducedMotion) {
       onPrimaryContainer: colors.action,
       secondaryContainer: colors.tint,
       onSecondaryContainer: colors.action,
-      tertiaryContainer: colors.tint,
-      onTertiaryContainer: colors.action,
       background: colors.page,
       onBackground: colors.text,
       surface: colors.card,
