@@ -6,7 +6,7 @@ const APP_LAYERS = [["navigation"], ["screens"], ["components", "session"], ["th
 const SERVER_LAYERS = [
   ["cli"],
   ["app.js"],
-  ["account", "moderation"],
+  ["account", "moderation", "backup"],
   ["chat", "imports"],
   ["events", "dining", "market", "campus"],
   ["access", "media"],

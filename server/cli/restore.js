@@ -1,1 +1,25 @@
-export default function define() {}
+import { checkBackupFile } from "../backup/file.js";
+import { restore } from "../backup/restore.js";
+import { openDatabase } from "../db/index.js";
+import { refuseIfNewer } from "../db/migrate.js";
+import { readHost } from "../settings/host.js";
+
+async function restoreFrom(file, { force }) {
+  const host = readHost();
+  const header = await checkBackupFile(file);
+  refuseIfNewer(file, header.migrations);
+
+  const db = await openDatabase(host, { exclusive: true, asItIs: true });
+  const { rowCount, leftOut } = await restore(db, file, { header, replace: force }).finally(db.close);
+  const place = host.databaseUrl ? "PostgreSQL" : `the embedded database in ${host.dataDir}`;
+  console.log(`Restored ${rowCount.toLocaleString("en-US")} rows, as of ${header.madeAt}, to ${place}.`);
+  if (leftOut.length > 0) console.error(`Left out, since no migration makes them: ${leftOut.join(", ")}.`);
+}
+
+export default function define(command) {
+  command
+    .description("fill the database from a backup, all or nothing; stop the server first")
+    .argument("<file>", "a file that backup wrote, with this release or an older one")
+    .option("--force", "replace everything that the database holds")
+    .action(restoreFrom);
+}

@@ -25,8 +25,9 @@ const queryMethods = (send) => ({
 /**
  * Opens and migrates PostgreSQL, or the embedded database where `host.databaseUrl` is absent.
  * With `exclusive`, a data folder that another process has open is refused instead of shared.
+ * With `asItIs`, nothing is migrated.
  */
-export async function openDatabase(host, { exclusive = false } = {}) {
+export async function openDatabase(host, { exclusive = false, asItIs = false } = {}) {
   const engine = await connect(host, { exclusive });
   const changes = new EventEmitter();
 
@@ -59,7 +60,7 @@ export async function openDatabase(host, { exclusive = false } = {}) {
   async function transact(client, work, retries) {
     await send(client, { text: "BEGIN" });
     try {
-      const result = await work(queryMethods((statement) => send(client, statement)));
+      const result = await work({ ...queryMethods((statement) => send(client, statement)), client });
       await send(client, { text: "COMMIT" });
       return result;
     } catch (error) {
@@ -70,8 +71,10 @@ export async function openDatabase(host, { exclusive = false } = {}) {
     }
   }
 
+  const transaction = (work) => withClient((client) => transact(client, work, DEADLOCK_RETRIES));
+
   try {
-    await withClient(migrate);
+    if (!asItIs) await transaction(migrate);
   } catch (error) {
     await engine.close();
     throw error;
@@ -80,7 +83,7 @@ export async function openDatabase(host, { exclusive = false } = {}) {
   return {
     ...queryMethods((statement) => withClient((client) => send(client, statement))),
     /** `work` must query through its argument alone, and is run again if PostgreSQL breaks a deadlock with it. */
-    transaction: (work) => withClient((client) => transact(client, work, DEADLOCK_RETRIES)),
+    transaction,
     cache: (tables) => createCache(changes, tables),
     /** Hears pg_notify on a channel, from every process. `onGap` is called after some may have been missed. */
     subscribe: engine.subscribe,
