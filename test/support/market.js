@@ -1,4 +1,4 @@
-import assert from "node:assert/strict";
+import { accepted, everyItem } from "./moderation.js";
 import { flatImage } from "./photos.js";
 
 export const plainPhoto = (color) => flatImage(64, 48, color).jpeg().toBuffer();
@@ -16,21 +16,10 @@ export const listingBody = async (account, fields) => ({
   ...fields,
 });
 
-export async function sell(account, fields) {
-  const { status, body } = await account.post("/listings", await listingBody(account, fields));
-  assert.equal(status, 201, body.error?.message);
-  return body;
-}
+export const sell = async (account, fields) => accepted(account.post("/listings", await listingBody(account, fields)));
 
 /** The titles that GET /listings gives for a query, through all its pages. */
 export async function gridTitles(client, query = {}) {
-  const titles = [];
-  let cursor = "";
-  while (cursor !== null) {
-    const { status, body } = await client.get(`/listings?${new URLSearchParams({ ...query, cursor })}`);
-    assert.equal(status, 200, body.error?.message);
-    titles.push(...body.items.map((listing) => listing.title));
-    cursor = body.nextCursor;
-  }
-  return titles;
+  const listings = await everyItem(client, `/listings?${new URLSearchParams(query)}`);
+  return listings.map(({ title }) => title);
 }
