@@ -47,15 +47,19 @@ export const createListing = (db, viewer, fields) =>
     return listing;
   });
 
+const hiddenListing = () => forbidden("This listing is hidden, so it can’t be changed. You can still delete it.");
+
 export const changeListing = (db, viewer, id, changes) =>
   withOwnListing(db, viewer, id, async (tx, before) => {
+    if (before.status === "hidden") throw hiddenListing();
     const wanted = fitCategory({ ...before, ...changes });
     const sold = wanted.status === "sold";
     if (sold && changes.reserved) throw invalid({ reserved: "A sold listing can’t be reserved." });
     if (before.status === "sold" && !sold) await refuseOverLimit(tx, viewer.id);
 
     const listing = await updateListing(tx, { ...wanted, reserved: wanted.reserved && !sold });
-    if (!listing) throw forbidden("This listing is hidden, so it can’t be changed. You can still delete it.");
+    // Reports and moderators do not wait their turn, so it may have been hidden since it was read.
+    if (!listing) throw hiddenListing();
     if (changes.photoKeys) await attachPhotos(tx, viewer.id, { listingId: id }, changes.photoKeys);
     return listing;
   });
