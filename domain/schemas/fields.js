@@ -1,6 +1,9 @@
 import * as z from "zod";
 import { SEARCH_MAX_LENGTH } from "../search.js";
 
+// Otherwise zod tries `new Function`, which the web app's content security policy forbids.
+z.config({ jitless: true });
+
 // PostgreSQL stores neither NUL nor half a surrogate pair, and direction overrides let text pose as other text.
 const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Cs}|[\u202a-\u202e\u2066-\u2069\u200b\ufeff]/gu;
 
