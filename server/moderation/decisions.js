@@ -20,17 +20,20 @@ function refuseImpossible(moderator, action, { targetType, authorId, keptAddress
   if (!authorId && !keptAddress) throw conflict("account_deleted", "That account has been deleted.");
 }
 
-/** Brings the content and its author in line with the log, after a decision or its undo. */
-async function applyLog(tx, decision) {
+/**
+ * Brings the author, the reports and the content in line with the log, after a decision or its undo.
+ * Reporting and selling lock a person before their content, so this does too, or they would deadlock.
+ */
+async function applyLog(tx, decision, moveReports) {
   if (decision.action === "ban") await applyStandingBans(tx, decision);
+  await moveReports(tx, decision);
   if (decision.action !== "dismiss") await applyStandingHides(tx, decision);
   if (decision.keptAddress) await releaseAddressIfCleared(tx, decision.keptAddress);
 }
 
 async function settleReports(tx, moderator, action, target) {
   const decision = await insertDecision(tx, moderator, action, target);
-  await closeReports(tx, decision, action === "dismiss" ? "dismissed" : "actioned");
-  await applyLog(tx, decision);
+  await applyLog(tx, decision, closeReports);
   return decision;
 }
 
@@ -88,8 +91,7 @@ export function createDecisions({ db, settings }) {
         if (decision.action in STATUS_AFTER_REVIEW) {
           await moveSubmission(tx, decision.targetId, "pending");
         } else {
-          await reopenReports(tx, decision);
-          await applyLog(tx, decision);
+          await applyLog(tx, decision, reopenReports);
         }
         return decision;
       }),

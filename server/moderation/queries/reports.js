@@ -67,10 +67,10 @@ export const findReportedTarget = (tx, reportId) =>
       kept_address AS "keptAddress", copy ->> 'title' AS title, status = 'open' AS "awaitsReview"
     FROM reports WHERE id = ${reportId}`);
 
-export const closeReports = (tx, decision, status) =>
+export const closeReports = (tx, { id, action, targetId }) =>
   tx.run(sql`
-    UPDATE reports SET status = ${status}, decision_id = ${decision.id}
-    WHERE target_id = ${decision.targetId} AND status = 'open'`);
+    UPDATE reports SET status = ${action === "dismiss" ? "dismissed" : "actioned"}, decision_id = ${id}
+    WHERE target_id = ${targetId} AND status = 'open'`);
 
 export const reopenReports = (tx, decision) =>
   tx.run(sql`UPDATE reports SET status = 'open', decision_id = NULL WHERE decision_id = ${decision.id}`);
