@@ -4,16 +4,15 @@ import { copyFileSync, existsSync, mkdirSync, realpathSync, unlinkSync } from "n
 import { join } from "node:path";
 import { buildWeb } from "./build-web.js";
 
-const { npm_config_global: isGlobal, npm_config_global_prefix: prefix, npm_config_cache: cache } = process.env;
-
 /**
  * While it prepares `npm install --global GIT_ADDRESS`, npm swaps the folder that it is installing into for a link to
  * its temporary clone. It would report success and leave a dead link, so the folder and its packages are put back.
  */
 function mendGlobalInstallFromGit() {
   const clone = process.cwd();
-  const folder = join(prefix, "lib", "node_modules", "belltower");
-  if (!existsSync(folder) || realpathSync(folder) !== clone || !clone.startsWith(realpathSync(cache))) return;
+  const folder = join(process.env.npm_config_global_prefix, "lib", "node_modules", "belltower");
+  const isTemporary = clone.startsWith(realpathSync(process.env.npm_config_cache));
+  if (!isTemporary || !existsSync(folder) || realpathSync(folder) !== clone) return;
 
   unlinkSync(folder);
   mkdirSync(folder);
@@ -23,4 +22,4 @@ function mendGlobalInstallFromGit() {
 }
 
 await buildWeb();
-if (isGlobal) mendGlobalInstallFromGit();
+if (process.env.npm_config_global) mendGlobalInstallFromGit();

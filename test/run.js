@@ -19,7 +19,8 @@ function nodeTests(folders, { databaseUrl = "", concurrency = availableParalleli
       .filter((file) => file.endsWith(".test.js"))
       .map((file) => join("test", folder, file)),
   );
-  const flags = ["--test", "--test-reporter=spec", "--test-timeout=600000", `--test-concurrency=${concurrency}`];
+  const timeout = (process.env.LONG_TESTS ? 60 : 10) * 60_000;
+  const flags = ["--test", "--test-reporter=spec", `--test-timeout=${timeout}`, `--test-concurrency=${concurrency}`];
   return passes(process.execPath, [...flags, ...files], { env: { ...process.env, TEST_DATABASE_URL: databaseUrl } });
 }
 
