@@ -3,7 +3,7 @@ import { isUniqueViolation } from "../db/errors.js";
 import { banned, conflict, notFound, Refusal } from "../http/refusals.js";
 import { createGroupCommit } from "./groupCommit.js";
 import { findSentMessage } from "./queries/messages.js";
-import { findListingToAskAbout, findThreadAsBuyer, insertThread } from "./queries/threads.js";
+import { findListingToAskAbout, findThread, findThreadAsBuyer, insertThread } from "./queries/threads.js";
 
 const refuseAsClosed = (reason) =>
   reason === "blocked"
@@ -32,9 +32,10 @@ export function createSendMessage(db) {
 
   async function store(sender, draft) {
     if (sender.banned) throw banned();
-    const outcome = await insert(sender, draft);
-    if (!outcome) throw notFound("conversation");
-    if (outcome.closedReason) throw refuseAsClosed(outcome.closedReason);
+    if (await insert({ ...draft, senderId: sender.id })) return;
+    const thread = await findThread(db, sender, draft.threadId);
+    // Of the reasons, only a block can have gone away since.
+    throw thread ? refuseAsClosed(thread.closedReason ?? "blocked") : notFound("conversation");
   }
 
   return (sender, draft) =>

@@ -1,38 +1,26 @@
 import DataLoader from "dataloader";
 import { DatabaseUnavailable } from "../db/errors.js";
-import { insertMessage } from "./queries/messages.js";
+import { insertMessages } from "./queries/messages.js";
 
-const insertAlone = (db, sends) =>
-  Promise.all(sends.map(({ sender, draft }) => insertMessage(db, sender, draft).catch((error) => error)));
-
-const insertTogether = (db, sends) =>
-  db.transaction(async (tx) => {
-    const outcomes = new Map();
-    // Every process locks threads in the same order, so that two groups never deadlock.
-    for (const send of sends.toSorted((a, b) => a.draft.threadId.localeCompare(b.draft.threadId, "en"))) {
-      outcomes.set(send, await insertMessage(tx, send.sender, send.draft));
-    }
-    return sends.map((send) => outcomes.get(send));
-  });
-
-function insertGroup(db, sends) {
-  if (sends.length === 1) return insertAlone(db, sends);
-  return insertTogether(db, sends).catch((error) => {
-    if (error instanceof DatabaseUnavailable) throw error;
+async function insertGroup(db, drafts) {
+  try {
+    return await insertMessages(db, drafts);
+  } catch (error) {
+    if (drafts.length === 1 || error instanceof DatabaseUnavailable) return drafts.map(() => error);
     // One message's fault, such as being a resend, must not fail the rest.
-    return insertAlone(db, sends);
-  });
+    return (await Promise.all(drafts.map((draft) => insertGroup(db, [draft])))).flat();
+  }
 }
 
 /**
- * Returns `insertMessage` without its first argument. PostgreSQL flushes commits that NOTIFY to disk one at a time,
- * which allows a few hundred a second, so the messages that arrive during one commit share the next.
+ * Returns `insert(draft)`, which resolves to whether its thread took it. PostgreSQL flushes commits that NOTIFY
+ * one at a time, which allows a few hundred a second, so the messages that arrive during one commit share the next.
  */
 export function createGroupCommit(db) {
   let underWay = Promise.resolve();
-  const loader = new DataLoader((sends) => (underWay = insertGroup(db, sends)), {
+  const loader = new DataLoader((drafts) => (underWay = insertGroup(db, drafts)), {
     cache: false,
-    batchScheduleFn: (dispatch) => underWay.then(dispatch, dispatch),
+    batchScheduleFn: (dispatch) => underWay.then(dispatch),
   });
-  return (sender, draft) => loader.load({ sender, draft });
+  return (draft) => loader.load(draft);
 }

@@ -6,10 +6,13 @@ import { CLOSE_CODES } from "../../domain/chat";
 import { FakeSocket } from "./support/fakeSocket";
 import { refusal, renderApp, STUDENT, TOKEN } from "./support/render";
 
-const SELLER = { id: "seller", displayName: "Jordan Okafor" };
+const ID = "00000000-0000-4000-8000-0000000000aa";
+const GET_MESSAGES = `GET /threads/${ID}/messages`;
+const PUT_READ = `PUT /threads/${ID}/read`;
+const SELLER = { id: "00000000-0000-4000-8000-0000000000bb", displayName: "Jordan Okafor" };
 const SENT_AT = "2026-09-01T17:05:00.000Z";
 const THREAD = {
-  id: "t1",
+  id: ID,
   listingId: "monitor",
   buyerId: STUDENT.id,
   sellerId: SELLER.id,
@@ -24,7 +27,7 @@ const THREAD = {
 
 const line = (seq) => ({
   id: `m${seq}`,
-  threadId: "t1",
+  threadId: ID,
   senderId: SELLER.id,
   body: `Line ${seq}`,
   sentAt: SENT_AT,
@@ -40,9 +43,9 @@ const shown = () => screen.getAllByTestId("message").map((text) => text.props.ch
 function open(path, answers) {
   const usual = {
     "GET /threads": page(THREAD),
-    "GET /threads/t1": THREAD,
-    "GET /threads/t1/messages": page(line(1)),
-    "PUT /threads/t1/read": null,
+    [`GET /threads/${ID}`]: THREAD,
+    [GET_MESSAGES]: page(line(1)),
+    [PUT_READ]: null,
   };
   return renderApp(path, { user: STUDENT, answers: { ...usual, ...answers } });
 }
@@ -59,7 +62,7 @@ test("a thread opens from the list with its listing and campus time, and is mark
 
   expect(await screen.findByText(/Sep 1.* 1:05 PM/)).toBeVisible();
   expect(screen.getByText("$80")).toBeVisible();
-  await waitFor(() => expect(server.calls("PUT /threads/t1/read")[0].body).toEqual({ seq: 1 }));
+  await waitFor(() => expect(server.calls(PUT_READ)[0].body).toEqual({ seq: 1 }));
 });
 
 test("a list that fails to load says why", async () => {
@@ -68,7 +71,7 @@ test("a list that fails to load says why", async () => {
 });
 
 test("a refused message keeps its text, shows the reason, and is retried under the same clientId", async () => {
-  await open("messages/t1");
+  await open(`messages/${ID}`);
   await type("3:30?");
   await deliver({ type: "ready" });
   await press("Send");
@@ -84,24 +87,24 @@ test("a refused message keeps its text, shows the reason, and is retried under t
 });
 
 test("a message that is too long is kept and not sent", async () => {
-  await open("messages/t1");
+  await open(`messages/${ID}`);
   await type("😀".repeat(1002));
   expect(screen.getByText(/Remove 2 to send it/)).toBeVisible();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
 });
 
 test("a live message that overtakes a missed one leaves no hole", async () => {
-  const server = await open("messages/t1");
+  const server = await open(`messages/${ID}`);
   await screen.findByText("Line 1");
   await deliver({ type: "message:new", ...line(3) });
 
-  server.answers["GET /threads/t1/messages"] = ({ params }) => page(...[1, 2, 3].slice(params.after).map(line));
+  server.answers[GET_MESSAGES] = ({ params }) => page(...[1, 2, 3].slice(params.after).map(line));
   await deliver({ type: "ready" });
   await waitFor(() => expect(shown()).toEqual(["Line 3", "Line 2", "Line 1"]));
 });
 
 test("a message heard long before a thread is first opened does not hide those between", async () => {
-  await open("messages", { "GET /threads/t1/messages": { ...page(line(91), line(90)), nextCursor: "more" } });
+  await open("messages", { [GET_MESSAGES]: { ...page(line(91), line(90)), nextCursor: "more" } });
   await screen.findByText("Line 1");
   await deliver({ type: "message:new", ...line(2) });
   await press(/2 unread/);
@@ -111,8 +114,8 @@ test("a message heard long before a thread is first opened does not hide those b
 });
 
 test("a message that arrives in the background is read only on return", async () => {
-  const server = await open("messages/t1");
-  const lastMark = () => server.calls("PUT /threads/t1/read").at(-1).body.seq;
+  const server = await open(`messages/${ID}`);
+  const lastMark = () => server.calls(PUT_READ).at(-1).body.seq;
   await waitFor(() => expect(lastMark()).toBe(1));
 
   await setAppState("background");
@@ -120,6 +123,27 @@ test("a message that arrives in the background is read only on return", async ()
   expect(lastMark()).toBe(1);
   await setAppState("active");
   await waitFor(() => expect(lastMark()).toBe(2));
+});
+
+test("a report from a thread names the other person and the thread", async () => {
+  const server = await open(`messages/${ID}`, { "POST /reports": { author: SELLER } });
+  for (const name of ["More options", "Report Jordan Okafor"]) await press(name);
+  fireEvent.press(await screen.findByText(/^Scam/));
+  await press("Send report");
+
+  await screen.findByText("Report sent");
+  expect(server.calls("POST /reports")[0].body).toMatchObject({
+    targetType: "user",
+    targetId: SELLER.id,
+    threadId: ID,
+  });
+});
+
+test("Profile turns off mail about unread messages", async () => {
+  await open("profile", { "GET /me/message-mail": { enabled: true }, "PUT /me/message-mail": ({ body }) => body });
+  const findSwitch = (checked) => screen.findByRole("switch", { name: "Unread message emails", checked });
+  fireEvent.press(await findSwitch(true));
+  expect(await findSwitch(false)).toBeVisible();
 });
 
 test("signing out closes the socket and clears the badge", async () => {

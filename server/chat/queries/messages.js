@@ -1,4 +1,3 @@
-import { threadIsVisible } from "../../access/visibility.js";
 import { empty, sql } from "../../db/index.js";
 import { closedReason, otherPersonId } from "./threads.js";
 
@@ -33,28 +32,40 @@ export const findSentMessage = (db, sender, { threadId, clientId }) =>
     WHERE sender_id = ${sender.id} AND thread_id = ${threadId} AND client_id = ${clientId}`);
 
 /**
- * Checks, numbers, stores and announces a message in one statement. The thread's row lock puts commits,
- * and so announcements, in `seq` order. A repeated `clientId` is a unique violation, which undoes all of it.
- * Resolves to `{ closedReason }`, null when the message was stored, or to nothing if the sender has no such thread.
+ * Checks, numbers, stores and announces messages in one statement, and resolves to whether each was stored.
+ * A thread's row lock puts commits, and so announcements, in `seq` order; locking by id keeps processes from
+ * deadlocking. A repeated `clientId` is a unique violation, which undoes all of it.
  */
-export const insertMessage = (db, sender, { threadId, body, clientId }) =>
-  db.row(sql`
-    WITH target AS MATERIALIZED (
-      SELECT ${otherPersonId(sender)} AS recipient_id, ${closedReason} AS closed_reason
-      FROM threads WHERE id = ${threadId} AND ${threadIsVisible(sender)}
+export async function insertMessages(db, drafts) {
+  const column = (name) => drafts.map((draft) => draft[name]);
+  const { places } = await db.row(sql`
+    WITH accepted AS (
+      SELECT draft.*, ${otherPersonId(sql`sender_id`)} AS recipient_id,
+        row_number() OVER (PARTITION BY thread_id ORDER BY place DESC) - 1 AS from_last
+      FROM unnest(
+        ${column("threadId")}::uuid[], ${column("senderId")}::uuid[],
+        ${column("clientId")}::text[], ${column("body")}::text[]
+      ) WITH ORDINALITY AS draft (thread_id, sender_id, client_id, body, place)
+      JOIN threads ON threads.id = thread_id
+      WHERE sender_id IN (buyer_id, seller_id) AND ${closedReason} IS NULL
     ), numbered AS (
-      UPDATE threads SET last_seq = last_seq + 1, last_message_at = clock_timestamp()
-      FROM target WHERE id = ${threadId} AND closed_reason IS NULL
-      RETURNING id, last_seq, last_message_at, recipient_id
+      UPDATE threads SET last_message_at = clock_timestamp(),
+        last_seq = last_seq + (SELECT count(*) FROM accepted WHERE thread_id = threads.id)
+      WHERE id = ANY(ARRAY(
+        SELECT id FROM threads WHERE id IN (SELECT thread_id FROM accepted) ORDER BY id FOR NO KEY UPDATE))
+      RETURNING id AS thread_id, last_seq, last_message_at
     ), stored AS (
       INSERT INTO messages (thread_id, seq, sent_at, unread_by, sender_id, client_id, body)
-      SELECT id, last_seq, last_message_at, recipient_id, ${sender.id}, ${clientId}, ${body} FROM numbered
-      RETURNING 'message:new' AS type, ${messageColumns}
+      SELECT thread_id, last_seq - from_last, last_message_at, recipient_id, sender_id, client_id, body
+      FROM accepted JOIN numbered USING (thread_id)
+      RETURNING ARRAY[sender_id, unread_by] AS people, 'message:new' AS type, ${messageColumns}
     )
-    SELECT closed_reason AS "closedReason", (
-      SELECT pg_notify(${FRAME_CHANNEL}, json_build_object('to', ARRAY["senderId", recipient_id], 'frame', stored)::text)
-      FROM stored)
-    FROM target`);
+    SELECT ARRAY(SELECT place::int FROM accepted) AS places,
+      count(pg_notify(${FRAME_CHANNEL}, json_build_object('to', people, 'frame', to_jsonb(frame) - 'people')::text))
+    FROM (SELECT * FROM stored ORDER BY seq) AS frame`);
+  const stored = new Set(places);
+  return drafts.map((_, index) => stored.has(index + 1));
+}
 
 /** Also tells the reader's other devices. */
 export const markRead = (db, reader, threadId, seq) =>

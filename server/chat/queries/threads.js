@@ -1,8 +1,8 @@
 import { listingIsPublished, listingIsVisible, threadIsVisible } from "../../access/visibility.js";
 import { empty, sql } from "../../db/index.js";
 
-export const otherPersonId = (viewer) =>
-  sql`CASE WHEN threads.buyer_id = ${viewer.id} THEN threads.seller_id ELSE threads.buyer_id END`;
+export const otherPersonId = (personId) =>
+  sql`CASE WHEN threads.buyer_id = ${personId} THEN threads.seller_id ELSE threads.buyer_id END`;
 
 export const blockBetween = (one, another) => sql`(
   EXISTS (SELECT FROM blocks WHERE blocker_id = ${one} AND blocked_id = ${another})
@@ -18,7 +18,7 @@ const visibleThreads = (viewer) => sql`
   SELECT id, listing_id AS "listingId", buyer_id AS "buyerId", seller_id AS "sellerId",
     last_message_at AS "lastMessageAt", last_seq AS "lastSeq", ${closedReason} AS "closedReason",
     (SELECT json_build_object('id', id, 'displayName', display_name)
-      FROM users WHERE id = ${otherPersonId(viewer)}) AS "otherUser",
+      FROM users WHERE id = ${otherPersonId(viewer.id)}) AS "otherUser",
     (SELECT json_build_object(
         'id', id, 'title', title, 'priceCents', price_cents, 'photoKey', photo_keys[1],
         'status', CASE WHEN hidden THEN 'hidden' ELSE status END, 'reserved', reserved)

@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import { openChatSocket } from "../../../dev/chatClient.js";
 import { CLOSE_CODES, FRAME_MAX_BYTES } from "../../../domain/chat.js";
 import { createSession } from "../../../server/access/sessions.js";
+import { createSendMessage } from "../../../server/chat/conversations.js";
 import { SOCKETS_PER_PERSON } from "../../../server/chat/switchboard.js";
 import { sql } from "../../../server/db/index.js";
 import { block, connectAs, messagesHeardBy, startLiveConversation, storedBodies } from "../../support/chat.js";
@@ -68,6 +69,25 @@ test("a resend is confirmed with the first row, even in a race or after a block,
   assert.equal((await buying.say(thread.id, "Changed", "same")).id, answers[0].id);
   assert.equal(messagesHeardBy(selling).length, 2);
   assert.deepEqual(await storedBodies(buyer, thread), ["Once", "Mine"]);
+});
+
+test("messages that share a commit are numbered in turn, and one's refusal or repeat spares the rest", async (t) => {
+  const { selling, thread, ...people } = await startLiveConversation(t, server);
+  const accounts = [people.buyer, people.seller, await server.signUp()];
+  const [buyer, seller, outsider] = await Promise.all(accounts.map(({ token }) => server.context.identify(token)));
+  const sendMessage = createSendMessage(server.db);
+  const send = (sender, body) =>
+    sendMessage(sender, { threadId: thread.id, body, clientId: body }).then(
+      (original) => (original ? "repeat" : "stored"),
+      (error) => error.code,
+    );
+
+  const first = await Promise.all([send(buyer, "a"), send(outsider, "x"), send(seller, "b"), send(buyer, "c")]);
+  assert.deepEqual(first, ["stored", "not_found", "stored", "stored"]);
+  assert.deepEqual(await Promise.all([send(buyer, "a"), send(seller, "NULL")]), ["repeat", "stored"]);
+  await selling.receive(({ seq }) => seq === 4);
+  const heard = messagesHeardBy(selling).map(({ seq, body }) => `${seq} ${body}`);
+  assert.deepEqual(heard, ["1 a", "2 b", "3 c", "4 NULL"]);
 });
 
 test("a socket that does not open with a good token is told so and closed", async () => {
