@@ -36,9 +36,11 @@ export const calendarDate = z.iso
   .date({ error: "Use a date such as 2027-01-31." })
   .refine(inKnownYears, "That date is too far away.");
 
+/** Rewritten in UTC, since PostgreSQL refuses some offsets and fractions that ISO 8601 allows. */
 export const instant = z.iso
   .datetime({ offset: true, error: "Choose a date and time." })
-  .refine(inKnownYears, "That date is too far away.");
+  .refine(inKnownYears, "That date is too far away.")
+  .overwrite((text) => new Date(text).toJSON() ?? text);
 
 export const webAddress = z
   .url({ protocol: /^https?$/, error: "Use a full web address that starts with https://." })

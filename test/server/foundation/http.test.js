@@ -22,6 +22,14 @@ test("an unknown address is refused in the API's own form, with security headers
   assert.equal(headers.get("X-Powered-By"), null);
 });
 
+test("a time with any offset or fraction that ISO 8601 allows is understood", async () => {
+  const moderator = await server.signUp("Max", { role: "moderator" });
+  const expiresAt = `2020-01-01T23:59:00.${"1".repeat(200)}+23:59`;
+  const { body } = await moderator.post("/moderation/announcements", { title: "Past", body: "Over", expiresAt });
+  assert.equal(body.expiresAt, "2020-01-01T00:00:00.111Z");
+  assert.equal((await server.guest.get(`/events?from=${encodeURIComponent(expiresAt)}`)).status, 200);
+});
+
 test("an unchanged list answers 304, and a change shows at once", async () => {
   const unchanged = { "If-None-Match": (await server.guest.get("/announcements")).headers.get("ETag") };
   assert.equal((await server.guest.get("/announcements", unchanged)).status, 304);
