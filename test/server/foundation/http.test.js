@@ -28,6 +28,7 @@ test("a time with any offset or fraction that ISO 8601 allows is understood", as
   const { body } = await moderator.post("/moderation/announcements", { title: "Past", body: "Over", expiresAt });
   assert.equal(body.expiresAt, "2020-01-01T00:00:00.111Z");
   assert.equal((await server.guest.get(`/events?from=${encodeURIComponent(expiresAt)}`)).status, 200);
+  await moderator.delete("/me");
 });
 
 test("an unchanged list answers 304, and a change shows at once", async () => {
