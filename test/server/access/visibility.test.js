@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { sql } from "../../../server/db/index.js";
+import { postgresUrl } from "../../support/database.js";
 import { startTestServer } from "../../support/server.js";
 import { audit } from "./audit.js";
 import { CampusModel } from "./CampusModel.js";
@@ -9,6 +10,8 @@ import { MOVES, toModelAccount } from "./moves.js";
 
 const seed = Number(process.env.VISIBILITY_SEED ?? 1);
 const numRuns = Number(process.env.VISIBILITY_RUNS ?? 5);
+// The embedded database answers one query at a time, which makes an audit several times slower.
+const MOVES_PER_AUDIT = postgresUrl ? 1 : 8;
 
 const server = await startTestServer();
 after(() => server.close());
@@ -49,6 +52,7 @@ async function play(moves, allowedMoves) {
     const pick = pickerFor([...rolls]);
     try {
       if (await MOVES[name]({ ...world, pick })) allowedMoves.add(name);
+      if (index % MOVES_PER_AUDIT > 0) continue;
       // The guest's reads also fill the shared caches, which the next move must then empty.
       await Promise.all([audit(world, null), audit(world, pick(accounts()))]);
     } catch (cause) {

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, describe, test } from "node:test";
-import { connectToChat } from "../../../dev/chatClient.js";
+import { connectAs } from "../../support/chat.js";
+import { signInByMail } from "../../support/codes.js";
 import { sell } from "../../support/market.js";
 import {
   accepted,
@@ -112,6 +113,15 @@ describe("decisions", () => {
     assert.equal(log.filter(({ targetId }) => targetId === listing.id).length, 1);
   });
 
+  test("deleting the account at the moment of the ban does not escape it", async () => {
+    for (let round = 0; round < 4; round++) {
+      const { seller, reports } = await reportedListing(1);
+      const calls = [() => seller.delete("/me"), () => decide(reports[0], "ban")];
+      await Promise.all((round % 2 ? calls : calls.reverse()).map((call) => accepted(call())));
+      assert.equal((await signInByMail(server, seller.email)).banned, true);
+    }
+  });
+
   test("a reported moderator is not told by whom, and can neither hide nor ban themselves", async () => {
     const filed = await accepted(report(await server.signUp(), "user", moderator));
     const [seen] = await openReportsOn(moderator, moderator);
@@ -140,8 +150,7 @@ describe("what a report keeps", () => {
   test("a thread's last 20 messages, from one of its two people, even after a block", async (t) => {
     const [seller, buyer, stranger] = await students(3);
     const { id: threadId } = await accepted(buyer.post("/threads", { listingId: (await sell(seller)).id }));
-    const chat = await connectToChat(server.url, buyer.token);
-    t.after(() => chat.close());
+    const chat = await connectAs(t, server, buyer);
     const said = Array.from({ length: 23 }, (_, n) => `Message ${n}`);
     for (const body of said) await chat.say(threadId, body);
     await accepted(seller.post("/blocks", { blockedId: buyer.id }));
