@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import NetInfo from "@react-native-community/netinfo";
 import { act, cleanup, render, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
@@ -27,6 +28,8 @@ export async function renderApp(path = "", { user, answers } = {}) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path.includes("://") ? path : `belltower://${path}`);
   render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  // The tab view sets state a moment after it mounts.
+  await act(() => sleep(50));
   return server;
 }
 
