@@ -8,6 +8,8 @@ import { TEST_LOGINS } from "../dev/logins.js";
 import { APP_FOLDER, runExpo } from "./expo.js";
 
 const HERMES_MAGIC = "c61fbc03c103191f";
+// The Hermes compiler has no build for Linux on Arm, so there the same checks read plain bundles.
+const COMPILES = !(process.platform === "linux" && process.arch === "arm64");
 const SETTINGS = {
   campus: {
     name: "Check College",
@@ -35,7 +37,17 @@ const captured = (text, pattern) => [...text.matchAll(pattern)].map((match) => m
 
 async function checkBundles() {
   await runExpo(
-    ["export", "-p", "ios", "-p", "android", "--source-maps", "--output-dir", join(work, "export")],
+    [
+      "export",
+      "-p",
+      "ios",
+      "-p",
+      "android",
+      "--source-maps",
+      ...(COMPILES ? [] : ["--no-bytecode"]),
+      "--output-dir",
+      join(work, "export"),
+    ],
     environment,
   );
 
@@ -47,7 +59,8 @@ async function checkBundles() {
     );
     const unshippable = captured(sources.join("\n"), /^[./]*((?:dev|test|server)\/.*)$/gm);
 
-    assert.equal(bytecode.toString("hex", 0, 8), HERMES_MAGIC, `The ${platform} bundle is not Hermes bytecode.`);
+    if (COMPILES)
+      assert.equal(bytecode.toString("hex", 0, 8), HERMES_MAGIC, `The ${platform} bundle is not Hermes bytecode.`);
     assert.deepEqual(unshippable, ["dev/reminders.js"]);
     assert.deepEqual(
       SAMPLE_TEXTS.filter((text) => bytecode.includes(text)),
