@@ -1,2 +1,2 @@
 export { requireAccount, startSession } from "./signInPrompt";
-export { endSession, onSignIn, onSignOut, refreshUser, restoreSession, updateUser, useSession, useUser } from "./store";
+export { endSession, onSignOut, refreshUser, restoreSession, updateUser, useSession, useUser } from "./store";

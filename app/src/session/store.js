@@ -50,10 +50,6 @@ export async function refreshUser() {
   if (useSession.getState().user) await fetchMe().then(updateUser, () => {});
 }
 
-/** Calls `listener(user)` on signing in, and when a saved session is restored. Gives a function that stops it. */
-export const onSignIn = (listener) =>
-  useSession.subscribe(({ user }, before) => user && user.id !== before.user?.id && listener(user));
-
 /** Calls `listener` on sign-out, a 401 and account deletion. Gives a function that stops it. */
 export const onSignOut = (listener) =>
   useSession.subscribe(({ user }, before) => before.user && user?.id !== before.user.id && listener());

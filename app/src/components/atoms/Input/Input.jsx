@@ -8,11 +8,11 @@ import useStyles from "./styles";
 
 /**
  * A text field. Other props, and `ref`, go to the TextInput.
- * @param {string} label - Shown above it, unless `hideLabel`, and always read out
+ * @param {string} label - Shown above it, and read out
  * @param {string} error - Shown below it, in place of `hint`
  * @param {number} limit - Shows a count of characters as it nears. Pasted text is never cut short
  */
-export default function Input({ label, hideLabel, hint, error, limit, value, style, inputStyle, ...props }) {
+export default function Input({ label, hint, error, limit, value, style, ...props }) {
   const styles = useStyles();
   const Control = useContext(InputControl);
   const noteId = useId();
@@ -21,16 +21,14 @@ export default function Input({ label, hideLabel, hint, error, limit, value, sty
 
   return (
     <View style={[styles.field, style]}>
-      {!hideLabel && (
-        <View style={styles.heading}>
-          <Text aria-hidden variant="label" style={styles.label}>
-            {label}
-          </Text>
-          {nearLimit && (
-            <Text variant="caption" color={length > limit ? "danger" : "secondary"}>{`${length} / ${limit}`}</Text>
-          )}
-        </View>
-      )}
+      <View style={styles.heading}>
+        <Text aria-hidden variant="label" style={styles.label}>
+          {label}
+        </Text>
+        {nearLimit && (
+          <Text variant="caption" color={length > limit ? "danger" : "secondary"}>{`${length} / ${limit}`}</Text>
+        )}
+      </View>
       <TextInput
         mode="outlined"
         aria-label={label}
@@ -39,7 +37,7 @@ export default function Input({ label, hideLabel, hint, error, limit, value, sty
         accessibilityHint={error ?? hint}
         error={Boolean(error)}
         value={value ?? ""}
-        style={[styles.input, inputStyle]}
+        style={styles.input}
         contentStyle={props.multiline && styles.multiline}
         render={(control) => <Control {...control} />}
         outlineStyle={styles.outline}
