@@ -8,7 +8,8 @@ import { constants, createGunzip, createGzip } from "node:zlib";
 
 const FORMAT = "belltower-backup";
 const END = JSON.stringify({ end: true });
-const ZIP_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 };
+// Nearly all of a backup is photos in hex, where looking for repeats only costs time and space.
+const ZIP_OPTIONS = { strategy: constants.Z_HUFFMAN_ONLY, chunkSize: 256 * 1024 };
 
 const REASONS = {
   ENOENT: "there is no such file or folder",
@@ -40,6 +41,7 @@ export async function writeBackupFile(file, { header, lines, replace, signal }) 
     renameSync(draft, file);
   } catch (error) {
     if (existsSync(draft)) rmSync(draft);
+    if (signal?.aborted) throw new Error(`The backup was interrupted, so ${file} was not written.`);
     throw error.syscall ? cannot("write", file, error) : error;
   }
 }

@@ -96,7 +96,7 @@ test("a backup from a newer release is refused", async () => {
 test("backup replaces a file only when told to, and leaves nothing when it fails", async () => {
   const file = fileOf("Earlier");
   assert.match(await refusal(server.database, "backup", file), /exists.*--force/);
-  await assert.rejects(backUp(server.db, file, { replace: true, signal: AbortSignal.abort() }), /aborted/);
+  await assert.rejects(backUp(server.db, file, { replace: true, signal: AbortSignal.abort() }), /interrupted/);
   await assert.rejects(backUp(server.db, join(newFile(), "nested")), /Cannot write.*no such file or folder/);
   assert.match(await refusal({}, "backup", "--force", file), /no Belltower database/);
   assert.deepEqual(readdirSync(join(file, "..")), ["campus.backup"]);
