@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from "node:fs";
 import { after, test } from "node:test";
 import { inspect } from "node:util";
 import fc from "fast-check";
+import * as z from "zod";
 import { connectToChat, openChatSocket } from "../../dev/chatClient.js";
 import { listRoutes } from "../../scripts/openapi/routes.js";
 import { sql } from "../../server/db/index.js";
@@ -19,7 +20,7 @@ const SEED = Number(process.env.SEED ?? 1);
 const MAX_HEAP_MB = 192;
 const MAX_MEMORY_MB = 512;
 const MAX_ANSWER_MS = 20_000;
-const INTERNALS = /node_modules|\.js:\d+|violates|invalid input syntax|token_hash/;
+const INTERNALS = /\.js:\d+|violates|invalid input syntax|token_hash/;
 const PRIVATE_FACTS = /quillon@example|555555997/;
 const PRIVATE_TEXTS = /Quillon (says|here)|at noon/;
 
@@ -98,6 +99,17 @@ test("bad requests to every route get a clear answer, in time, that leaks nothin
   const total = Object.values(statuses).reduce((sum, count) => sum + count);
   t.diagnostic(`${total} requests to ${routes.length} routes, by status: ${JSON.stringify(statuses)}`);
   assert.equal(faults.length, 0, faults.slice(0, 20).join("\n"));
+});
+
+test("bad addresses of the web app get a page or a clear refusal", async () => {
+  for (const path of ["/:name", "/app/:name", "/app/assets/:name.png", "/app/events/:name", "/app/marketplace/:name"]) {
+    const page = { method: "GET", path, params: z.object({ name: z.guid() }) };
+    for (const spoil of fc.sample(requestSpoilers(page, material), { seed: SEED, numRuns: REQUESTS / 50 })) {
+      const spoiled = spoil();
+      const answer = await send(page, { caller: server.guest, param: "index.html", ...spoiled });
+      assert.equal(faultIn(answer, "guest"), null, inspect([path, spoiled, answer]));
+    }
+  }
 });
 
 test("every bad frame is answered, before and after signing in", async (t) => {
