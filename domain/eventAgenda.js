@@ -1,21 +1,12 @@
 // Arranges events, given in order of start, for Home, the list and the calendar.
 import { byStart, eventDays, hasEnded, isLive, isTimed } from "./events.js";
+import { groupBy } from "./groupBy.js";
 import { addDays, daysBetween } from "./time.js";
 
 const LONG_RUN_DAYS = 4;
 // A play's week of performances is news each night. A month of gallery hours, or a week of all-day notices, is not.
 const ROUTINE_DATES = { timed: 10, allDay: 4 };
 const ROUTINE_SHARE_OF_DAYS = 0.5;
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 export const seriesOf = (event) => event.seriesKey ?? event.id;
 

@@ -2,8 +2,10 @@ import * as z from "zod";
 import { EVENT_CATEGORIES } from "../../domain/categories.js";
 import { calendarDate, commaList, id, instant, searchText } from "../../domain/schemas/fields.js";
 import { addDays, campusMidnight } from "../../domain/time.js";
+import { createSharedList } from "../access/sharedList.js";
 import { notFound } from "../http/refusals.js";
-import { sharedEventList, startPageQuery, toStartPage } from "./paging.js";
+import { EVENT_TABLES } from "./columns.js";
+import { startPageQuery, toStartPage } from "./paging.js";
 import { findEvent, listEvents } from "./queries.js";
 
 const dateOrInstant = z.union([calendarDate, instant], {
@@ -20,7 +22,7 @@ const listQuery = z.object({
 
 export function browseRoutes({ db, settings }) {
   const { timeZone } = settings.campus;
-  const sharedPage = sharedEventList(db);
+  const sharedPage = createSharedList(db, EVENT_TABLES, (event) => event.submitterId);
   const sourceNames = new Map(settings.eventSources.map((source) => [source.id, source.name]));
 
   const toInstant = (bound, daysLater) =>

@@ -1,6 +1,9 @@
 import { raw, sql } from "../db/index.js";
 import { PICTURES_PER_TYPE } from "./pictures.js";
 
+/** The tables that these columns read, for caches to watch. */
+export const EVENT_TABLES = ["events", "users"];
+
 // A series keeps one picture for all its dates.
 const imageUrl = sql`COALESCE(
   '/media/' || events.photo_key,

@@ -1,11 +1,6 @@
 import { id, instant } from "../../domain/schemas/fields.js";
-import { createSharedList } from "../access/sharedList.js";
 import { empty, sql } from "../db/index.js";
 import { pageQuery, toPage } from "../http/paging.js";
-
-export const EVENT_TABLES = ["events", "users"];
-
-export const sharedEventList = (db) => createSharedList(db, EVENT_TABLES, (event) => event.submitterId);
 
 export const startPageQuery = pageQuery([instant, id], { maxLimit: 500 });
 

@@ -84,3 +84,20 @@ test("a rejected event shows its reason and starts a new one, once a withdrawal 
   await button(page, "Submit for review").click();
   await page.getByTestId("submission").filter({ hasText: "Lawn party" }).getByText("Pending review").waitFor();
 });
+
+test("a student's event has no original source, and blocking its submitter takes it off the list", async (t) => {
+  const [host, reader] = await Promise.all([server.signUp("Sam"), server.signUp()]);
+  const sent = submission({ start: at(1, "18:00"), end: at(1, "20:00"), linkUrl: "https://games.example.edu/night" });
+  const { id } = (await host.post("/events", sent)).body;
+  await server.db.run(sql`UPDATE events SET status = 'approved' WHERE id = ${id}`);
+
+  const page = await open(t, "/app/events", { as: reader });
+  await page.getByText(sent.title).click();
+  await page.getByRole("link", { name: "Link from the organizer games.example.edu" }).waitFor();
+  await button(page, "Report").waitFor();
+  assert.equal(await page.getByText("View original source").count(), 0);
+
+  await button(page, "Block submitter").click();
+  await button(page.getByRole("dialog"), "Block").click();
+  await page.getByText("No upcoming events").waitFor();
+});

@@ -84,6 +84,7 @@ test("months hold every upcoming event once, and only a changed month gets a new
   assert.equal((await guest.get(`/events/months/${before[2].month}`)).body.version, before[2].version);
 
   await db.run(sql`UPDATE events SET category = 'career' WHERE id = ${changing}`);
+  assert.equal((await guest.get(`/events/months/${before[2].month}`)).body.items[0].category, "career");
   const now = (await guest.get("/events/months")).body.items;
   assert.deepEqual(
     now.map(({ version }, index) => version === before[index].version),

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { View } from "react-native";
 import { useTheme } from "../../../theme";
 import { useIconFont } from "./iconFont";
@@ -8,7 +9,7 @@ import { useIconFont } from "./iconFont";
  * @param {number} size - On a 390 pt phone
  * @param {string} color - A color role, or a color from the theme
  */
-export default function Icon({ name, size = 20, color = "action", style }) {
+function Icon({ name, size = 20, color = "action", style }) {
   const { colors, scale } = useTheme();
   const fontLoaded = useIconFont();
   const side = scale(size);
@@ -18,3 +19,5 @@ export default function Icon({ name, size = 20, color = "action", style }) {
     </View>
   );
 }
+
+export default memo(Icon);

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { thumbnailPath } from "../../../../../domain/photos";
-import { AccentCard, IconText, Picture, Text } from "../../../components";
+import { AccentCard, IconText, Picture, Pill, Text } from "../../../components";
 import { navigate } from "../../../utils/navigation";
 import EventPills from "./EventPills";
 import SaveButton from "./SaveButton";
@@ -40,6 +40,7 @@ function EventCard({ event, when, live, laterDates }) {
         </IconText>
       ) : null}
       <EventPills event={event} live={live} laterDates={laterDates} />
+      {event.status === "hidden" && <Pill tone="neutral" label="Hidden" />}
     </AccentCard>
   );
 }

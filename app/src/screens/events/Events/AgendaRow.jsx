@@ -31,9 +31,9 @@ function AgendaRow({ row: { kind, date, count, entries, open }, clock: { now, to
   }
   return (
     <CardGrid>
-      {entries.map(({ event, timed, laterDates }) => (
+      {entries.map(({ event, timed, laterDates }, column) => (
         <EventCard
-          key={event.id}
+          key={column}
           event={event}
           when={formatWhen(event, today, timeZone, date)}
           live={timed && isLive(event, now)}

@@ -97,7 +97,8 @@ export default function Events() {
         ListHeaderComponent={header}
         empty={<NothingListed filtered={hasFilters(filters)} oneDay={Boolean(date)} />}
         initialNumToRender={7}
-        maxToRenderPerBatch={5}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={16}
         windowSize={7}
       />
     </Screen>

@@ -23,11 +23,15 @@ const currentUserId = () => useSession.getState().user?.id;
 // Reads and writes take turns, so that an older list never undoes a newer tap.
 const inTurn = takeTurns();
 
-export const refreshSaves = () =>
-  inTurn(async () => {
-    const saved = currentUserId() && (await fetchSaves(useSaves.getState().saved.tag));
-    if (saved) useSaves.setState({ saved });
-  });
+async function loadSaves() {
+  const saved = currentUserId() && (await fetchSaves(useSaves.getState().saved.tag));
+  if (saved) useSaves.setState({ saved });
+}
+
+let refreshing = null;
+
+/** The open screen and the reminders ask at the same moments, and share one request. */
+export const refreshSaves = () => (refreshing ??= inTurn(loadSaves).finally(() => (refreshing = null)));
 
 const changeSaved = (change) =>
   useSaves.setState(({ saved }) => ({ saved: { events: change(saved.events), tag: null } }));

@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useState } from "react";
 import { Banner } from "../../../components";
 import { useCampus } from "../../campus/store";
 import { markNoticeSeen, useHome } from "../store";
@@ -7,7 +8,7 @@ import { markNoticeSeen, useHome } from "../store";
 export default function IndependenceNotice() {
   const university = useCampus(({ campus }) => campus?.name);
   const [shown, setShown] = useState(() => !useHome.getState().noticeSeen);
-  useEffect(markNoticeSeen, []);
+  useFocusEffect(markNoticeSeen);
   if (!shown) return null;
   return (
     <Banner
