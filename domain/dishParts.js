@@ -1,44 +1,34 @@
-import { PROTEIN_KINDS, foodsIn } from "./foodWords.js";
+import { KCAL_PER_GRAM } from "./diets.js";
+import { readDishName } from "./dishName.js";
+import { BREAD_KINDS, PROTEIN_KINDS, STARCH_KINDS } from "./foodWords.js";
 
 /** The parts that can go on a plate. A dish may also be a `condiment` (toppings too), a `drink` or a whole `batch`. */
 export const PLATE_PARTS = ["main", "vegetable", "fruit", "starch", "side", "dessert"];
 
-const SERVED_WITH = new Set(["with", "w", "in", "on", "over"]);
-const SPOONFUL = /\b(tsp|tbsp|teaspoon|tablespoon|packet|pump)/i;
+const SPOONFUL = /\b(tsp|tbsp|teaspoon|tablespoon|packet|pump)s?\b/i;
+const GLASSFUL = /\b(([89]|[12]\d) ?fl\.? ?oz|bottle|can|glass|carton)\b/i;
 const CUT_FOR_TOPPING =
-  /\b(diced|chopped|shredded|sliced|shaved|grated|crumbled|julienne|minced|deli|pickled|dried)\b/i;
-const COOKED = /\b(steamed|roasted|grilled|saut[eé]|braised|blanched|seasoned|stewed|baked|fried|glazed)/i;
-const BATCH_PORTION = /\b(batch|recipe|gal(lon)?s?|(full|hotel|sheet) (pan|tray))\b/i;
+  /\b(diced|chopped|shredded|sliced|shaved|grated|crumbled|julienned?|minced|deli|pickled|dried)\b/i;
+const COOKED =
+  /\b(steamed|roast|grilled|saut[eé]|braised|blanched|seasoned|stewed|baked|fried|glazed|charred|stuffed)/i;
+const BATCH_PORTION = /\b(batch|recipe|gal(lon)?s?|(full|half|hotel|sheet) (pan|tray)|whole (pizza|pie|cake|loaf))\b/i;
 const ENTREE = /\b(entr[eé]e|main)/i;
+const SWEET_OR_SAVORY = ["cake", "pie", "tart", "bar", "muffin", "turnover", "pastry", "pudding"];
+const LEAFY_BASES = ["greens", "spring mix"];
 const GRAMS_PER_OUNCE = 28.35;
 
 const PART_OF_SECTION = [
-  ["condiment", /^(condiment|sauce|dressing|topping|spread|garnish)/i],
-  ["drink", /^(beverage|drink)/i],
-  ["dessert", /^dessert/i],
+  ["condiment", /^(condiment|sauce|dressing|topping|spread|garnish)|(condiments|dressings|toppings)$/i],
+  ["drink", /^(beverage|drink)|(beverages|drinks)$/i],
+  ["dessert", /^(dessert|sweets)|desserts$/i],
 ];
+const partOfSection = (section) => PART_OF_SECTION.find(([, pattern]) => pattern.test(section ?? ""))?.[0];
 
-/** One spelling for a dish's name, so that it is the same dish at every station and on every day. */
-export const dishKey = (name) => name.trim().replace(/\s+/g, " ").toLowerCase();
-
-/**
- * The foods in a dish's name. `head` is the one that says what the dish is: in English the last before any "with",
- * so "Steak Fries" are fries and "Tilapia with Chutney" is fish.
- */
-export function readDishName(name) {
-  const plain = name.toLowerCase().replace(/\([^()]*\)|['’]s\b/g, "");
-  const tokens =
-    plain
-      .replace(/&/g, " and ")
-      .normalize("NFD")
-      .replace(/\p{M}/gu, "")
-      .match(/[a-z]+/g) ?? [];
-  const cut = tokens.findIndex((token, index) => index > 0 && SERVED_WITH.has(token));
-  const leading = foodsIn(cut === -1 ? tokens : tokens.slice(0, cut));
-  const foods = cut === -1 ? leading : [...leading, ...foodsIn(tokens.slice(cut))];
-  const candidates = leading.length > 0 ? leading : foods;
-  return { foods, head: candidates.findLast(({ kind }) => kind !== "flavor") ?? candidates.at(-1) };
-}
+const isHearty = ({ kcal, proteinG }, grams) => proteinG >= grams && kcal >= 90;
+const isUnder = ({ kcal }, limit) => Number.isFinite(kcal) && kcal < limit;
+const energyFrom = (dish, key) => (dish[key] * KCAL_PER_GRAM[key]) / dish.kcal;
+const isSugary = ({ kcal, nutrition }) => nutrition?.sugarG * KCAL_PER_GRAM.carbsG > kcal * 0.3;
+const hasNumbersOfAMain = (dish) => isHearty(dish, 10) && energyFrom(dish, "proteinG") >= 0.115;
 
 /**
  * A dish's part in a meal, from its name, portion and numbers.
@@ -46,40 +36,75 @@ export function readDishName(name) {
  */
 export function partOf(dish, section = "") {
   if (isWholeBatch(dish)) return "batch";
-  const declared = PART_OF_SECTION.find(([, pattern]) => pattern.test(section));
-  if (declared) return declared[0];
+  const declared = section && partOfSection(section);
+  if (declared) return declared;
   if (SPOONFUL.test(dish.portion ?? dish.name)) return "condiment";
 
   const name = readDishName(dish.name);
-  if (name.head) return partByName(dish, name);
-  const byStation = PART_OF_SECTION.find(([, pattern]) => pattern.test(dish.station ?? ""));
-  if (byStation) return byStation[0];
-  return ENTREE.test(section) || isHearty(dish, 10) || dish.kcal >= 250 ? "main" : "side";
+  if (!name.head) return ENTREE.test(section) ? "main" : partByNumbers(dish);
+  const part = partByName(dish, name);
+  // A "Toppings" or "Beverages" station may also hold the dish that they go with, but its "Orange" is no fruit.
+  const byStation = part === "main" ? undefined : partOfSection(dish.station);
+  return byStation && byStation !== "dessert" ? byStation : part;
 }
 
-const isHearty = ({ kcal, proteinG }, grams) => proteinG >= grams && kcal >= 90;
+/** For a name that tells nothing, such as "Wildcat Stack" or "Boom Boom". */
+function partByNumbers(dish) {
+  const byStation = partOfSection(dish.station);
+  if (byStation) return byStation;
+  if (!(dish.kcal > 0) || dish.proteinG === null) return "side";
+  const [protein, fat] = [energyFrom(dish, "proteinG"), energyFrom(dish, "fatG")];
+
+  if (fat >= 0.7 && dish.proteinG < 12) return "condiment";
+  if (isUnder(dish, 80) && dish.proteinG < 2) return "condiment";
+  if (isSugary(dish) && GLASSFUL.test(dish.portion ?? "")) return "drink";
+  if (dish.fatG === 0 && protein < 0.03) return "drink";
+  if (isSugary(dish) && dish.proteinG < 15 && !isUnder(dish, 80)) return "dessert";
+  if (hasNumbersOfAMain(dish) || (!isUnder(dish, 250) && isHearty(dish, 8) && protein >= 0.09)) return "main";
+  if (!isUnder(dish, 180) && readDishName(dish.station ?? "").head?.kind === "meal") return "main";
+  return !isUnder(dish, 200) && protein < 0.075 ? "dessert" : "side";
+}
 
 function partByName(dish, { foods, head }) {
   const names = (...kinds) => foods.some(({ kind }) => kinds.includes(kind));
-  const under = (kcal) => Number.isFinite(dish.kcal) && dish.kcal < kcal;
   const namesProtein = names(...PROTEIN_KINDS);
 
-  if (head.kind === "drink" || head.kind === "dessert") return head.kind;
-  if (head.kind === "sauce") return namesProtein && isHearty(dish, 15) ? "main" : "condiment";
-  if (ENTREE.test(dish.portion ?? "")) return "main";
-  if (head.kind === "soup") return isHearty(dish, 10) && !under(180) ? "main" : "side";
-  if (head.kind === "fruit" && !namesProtein) return /\bdried\b/i.test(dish.name) ? "condiment" : "fruit";
-  if (CUT_FOR_TOPPING.test(dish.name) && !COOKED.test(dish.name) && !names("salad", "meal", "starch")) {
-    if (under(100)) return "condiment";
-    if (under(130) && namesProtein) return "side";
+  switch (head.kind) {
+    case "drink":
+      return "drink";
+    case "dessert": {
+      const maybeSavory =
+        (head.word === "pie" && energyFrom(dish, "proteinG") > 0.14) ||
+        namesProtein ||
+        names("meal", "entree", "starch", "pulse", "vegetable");
+      return SWEET_OR_SAVORY.includes(head.word) && maybeSavory && hasNumbersOfAMain(dish) ? "main" : "dessert";
+    }
+    case "sauce":
+      return namesProtein && isHearty(dish, 15) && dish.proteinG > Math.min(dish.fatG, 20) ? "main" : "condiment";
+    case "casing":
+      return hasNumbersOfAMain(dish) && (namesProtein || dish.fatG >= 10) ? "main" : "condiment";
   }
-  if (namesProtein && isHearty(dish, 12) && !(head.kind === "cured" && under(130))) return "main";
-  if (names("meal", "entree") && !["bread", "starch"].includes(head.kind)) return under(90) ? "side" : "main";
 
+  if (ENTREE.test(dish.portion ?? "")) return "main";
+  if (head.kind === "soup") return isHearty(dish, 10) && !isUnder(dish, 180) ? "main" : "side";
+  if (head.kind === "fruit" && !namesProtein) return names("drink") ? "drink" : partOfFruit(dish, head);
+  if (CUT_FOR_TOPPING.test(dish.name) && !COOKED.test(dish.name) && !names("salad", "meal", "starch")) {
+    if (isUnder(dish, 100) || head.word === "bacon") return "condiment";
+    if (isUnder(dish, 130) && namesProtein) return "side";
+  }
+  if (namesProtein && isHearty(dish, 12) && !(head.kind === "cured" && isUnder(dish, 130))) return "main";
+  if (/ on /i.test(dish.name) && names(...BREAD_KINDS) && !isUnder(dish, 200)) return "main";
+  if (names("meal", "entree") && ![...STARCH_KINDS, "vegetable", "garnish"].includes(head.kind)) {
+    return isUnder(dish, 90) ? "side" : "main";
+  }
+  return partByKind(dish, head, { names, hasMore: foods.some(({ kind }) => kind !== head.kind) });
+}
+
+function partByKind(dish, head, { names, hasMore }) {
   switch (head.kind) {
     case "breakfast":
     case "pot":
-      return under(90) ? "side" : "main";
+      return isUnder(dish, 90) ? "side" : "main";
     case "protein":
       return dish.kcal === null || isHearty(dish, 7) ? "main" : "side";
     case "meatless":
@@ -88,27 +113,43 @@ function partByName(dish, { foods, head }) {
       if (isHearty(dish, 9)) return "main";
       return names("starch") ? "starch" : "side";
     case "starch":
-      return !under(300) && isHearty(dish, 10) && foods.some(({ kind }) => kind !== "starch") ? "main" : "starch";
-    case "bread":
+      if (names("vegetable", "pulse") && !isUnder(dish, 250) && isHearty(dish, 7)) return "main";
+      return !isUnder(dish, 300) && isHearty(dish, 10) && (hasMore || dish.fatG >= 8) ? "main" : "starch";
+    case "snack":
+    case "tableBread":
+    case "plainBread":
       return "starch";
     case "salad":
       if (isHearty(dish, 12)) return "main";
       if (names("starch")) return "starch";
-      return namesProtein || names("pulse") ? "side" : "vegetable";
+      return names("pulse", ...PROTEIN_KINDS) ? "side" : "vegetable";
     case "vegetable":
-      if (isHearty(dish, 12)) return "main";
-      return under(20) && !COOKED.test(dish.name) && head.word !== "greens" ? "condiment" : "vegetable";
-    case "flavor":
-      // "Lemon Sole" is a main that we have no word for; a cup of peanuts or cheese is mostly fat.
-      return isHearty(dish, 12) && dish.proteinG > dish.fatG * 1.5 ? "main" : "condiment";
+    case "garnish":
+      if (isHearty(dish, names("meal", "entree") ? 7 : 12)) return "main";
+      if (COOKED.test(dish.name) || LEAFY_BASES.includes(head.word)) return "vegetable";
+      return isUnder(dish, 20) || !names("vegetable") ? "condiment" : "vegetable";
+    case "flavor": {
+      // "Lemon Sole" and "Cheese Pide" are mains that we have no word for. Cheese, nuts and salami have no carbs.
+      const isADish = dish.carbsG >= 20 || (!head.isLast && dish.proteinG > dish.fatG * 1.5);
+      return isADish && hasNumbersOfAMain(dish) && energyFrom(dish, "fatG") < 0.6 ? "main" : "condiment";
+    }
     default:
       return "side";
   }
 }
 
+/** Fruit lends its name to dressings, drinks and sweets, whose numbers give them away. */
+function partOfFruit(dish, head) {
+  if (/\bdried\b/i.test(dish.name)) return "condiment";
+  if (!(dish.fatG > 3) && (!(dish.kcal > 135) || (head.isLast && dish.proteinG > 0))) return "fruit";
+  const part = partByNumbers(dish);
+  if (part !== "side") return part;
+  return energyFrom(dish, "fatG") > 0.55 ? "condiment" : "dessert";
+}
+
 /** Kitchens sometimes publish a recipe's yield as one serving: more than anyone eats, or more grams than it weighs. */
 function isWholeBatch({ kcal, proteinG, carbsG, fatG, portion }) {
-  if (kcal > 1500 || proteinG > 100 || BATCH_PORTION.test(portion ?? "")) return true;
+  if (kcal > 1300 || proteinG > 100 || BATCH_PORTION.test(portion ?? "")) return true;
   const ounces = /^(\d+(?:\.\d+)?) ?(?:oz|ounce)/i.exec(portion ?? "")?.[1];
   return ounces > 1 && proteinG + carbsG + fatG > ounces * GRAMS_PER_OUNCE * 1.1;
 }

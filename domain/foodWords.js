@@ -1,96 +1,94 @@
 const words = (list) => list.trim().split(/\s*,\s*/);
 
-/**
- * What kind of food a word or short phrase in a dish's name stands for, in the singular.
- * A `meal` carries its own bread, pasta or rice; an `entree` does not; a `pot` is a main only when it is hearty.
- */
-const WORDS_BY_KIND = {
-  meal: words(`pizza, flatbread, calzone, stromboli, burger, cheeseburger, hamburger, slider, sandwich, sub, hoagie,
-    panini, melt, wrap, blt, club, reuben, gyro, cheesesteak, grilled cheese, sloppy joe, po boy, banh mi, dog, taco,
-    burrito, quesadilla, enchilada, tostada, tamale, chimichanga, empanada, nacho, chilaquile, lasagna, baked ziti,
-    ravioli, tortellini, manicotti, stuffed shell, mac and cheese, mac n cheese, macaroni and cheese, pierogi, pad thai,
-    ramen, pho, sushi, bibimbap, biryani, paella, jambalaya, risotto, bowl, platter, basket, pot pie, shepherd pie,
-    cottage pie, quiche`),
-  breakfast: words(`pancake, hotcake, waffle, french toast, french toast stick, crepe, oatmeal, oat, porridge,
-    cream of wheat, congee, avocado toast`),
-  entree: words(`omelet, omelette, frittata, scramble, scrambler, shakshuka, stir fry, fajita, casserole, meatloaf,
-    kebab, kabob, shawarma, souvlaki, bulgogi, falafel, stuffed pepper, eggplant parmesan, crab cake, fish cake,
-    moussaka, stroganoff, schnitzel, katsu`),
-  pot: words(`curry, stew, chili, con carne, tagine, masala, korma, vindaloo, dal, daal, dhal, gumbo, goulash, pozole,
-    bolognese, green chile, chile verde`),
-  protein:
-    words(`chicken, turkey, duck, beef, steak, brisket, sirloin, london broil, pot roast, pork, carnita, barbacoa,
-    carne, lamb, veal, rib, loin, tenderloin, chop, cutlet, breast, thigh, wing, drumstick, tender, nugget, patty,
-    meatball, fish, fillet, salmon, tuna, cod, tilapia, pollock, haddock, catfish, trout, mahi, swai, flounder, shrimp,
-    scallop, mussel, crab`),
-  meatless: words(`tofu, tempeh, seitan, paneer, egg, egg white`),
-  cured: words(`bacon, ham, sausage, sausage patty, kielbasa, bratwurst, chorizo, pastrami`),
-  pulse: words(`bean, lentil, chickpea, garbanzo, edamame, pinto, black eyed pea`),
-  starch: words(`rice, pilaf, potato, yam, fry, tot, hash, hash brown, hashbrown, mash, plantain, yuca, pasta, noodle,
-    spaghetti, penne, rotini, rigatoni, fettuccine, linguine, cavatappi, farfalle, fusilli, ziti, macaroni, orzo, mein,
-    gnocchi, quinoa, couscous, farro, barley, bulgur, millet, grain, grit, polenta, hominy, stuffing, cornbread, corn muffin, naan,
-    breadstick, garlic bread, garlic knot, focaccia, dinner roll, toast`),
-  bread: words(`bread, bun, roll, tortilla, pita, bagel, biscuit, croissant, english muffin, ciabatta, baguette,
-    sourdough, chip, pretzel, cereal, crust`),
-  vegetable: words(`vegetable, veggie, broccoli, broccolini, cauliflower, carrot, green bean, string bean, pea, corn,
-    spinach, kale, chard, collard, greens, cabbage, bok choy, sprout, asparagus, zucchini, squash, eggplant, mushroom,
-    portobello, beet, turnip, parsnip, okra, artichoke, tomato, cucumber, celery, pepper, ratatouille, succotash, slaw,
-    coleslaw`),
-  salad: words(`salad`),
-  fruit: words(`fruit, fruit salad, apple, applesauce, apple sauce, banana, orange, clementine, mandarin, grapefruit,
-    grape, pear, peach, plum, melon, watermelon, cantaloupe, honeydew, pineapple, mango, kiwi, berry, strawberry,
-    blueberry, raspberry`),
-  soup: words(`soup, chowder, bisque, broth, minestrone, fagioli, gazpacho`),
-  side: words(`yogurt, yoghurt, yogurt parfait, cottage cheese, egg roll, spring roll, dumpling, potsticker, samosa,
-    popper, onion ring, mozzarella stick, fritter`),
-  dessert: words(`cake, cupcake, cheesecake, shortcake, cookie, brownie, blondie, pie, tart, cobbler, crisp, crumble,
-    strudel, pudding, mousse, custard, flan, gelatin, jello, parfait, ice cream, soft serve, frozen yogurt, gelato, sorbet,
-    sundae, donut, doughnut, muffin, scone, danish, pastry, turnover, churro, cinnamon roll, banana bread, bar, treat,
-    fudge, tiramisu, baklava, cannoli, candy, dessert`),
-  drink: words(`milk, soymilk, juice, coffee, tea, latte, cappuccino, espresso, cold brew, chai, cocoa, hot chocolate,
-    lemonade, soda, cola, coke, pepsi, sprite, gatorade, ginger ale, root beer, water, smoothie, shake, milkshake, cider,
-    punch, kombucha, horchata, lassi, agua fresca, drink, beverage`),
-  sauce:
-    words(`sauce, dressing, vinaigrette, gravy, jus, salsa, pico de gallo, guacamole, hummus, ghanoush, ganoush, dip,
-    spread, mayo, mayonnaise, aioli, ketchup, mustard, relish, chutney, tzatziki, tahini, sriracha, syrup, honey, agave,
-    jam, jelly, preserve, marmalade, compote, butter, sunbutter, nutella, margarine, oil, vinegar, cream, crema, creamer,
-    cream cheese, icing, frosting, glaze, seasoning, topping, garnish, chili crisp, bacon bit, bacon piece, bacon crumble,
-    cheese crumble, chocolate chip, pickle chip, tortilla strip, wonton strip, crouton, sprinkle, sugar, salt,
-    black pepper, crushed red pepper`),
+/** What kind of food a word or short phrase in a dish's name stands for, in the singular and without accents. */
+export const WORDS_BY_KIND = {
+  // Carries its own bread, pasta or rice.
+  meal: words(`pizza, flatbread, calzone, stromboli, margherita, burger, cheeseburger, hamburger, slider, sandwich,
+    sub, hoagie, grinder, panini, melt, wrap, blt, pbj, pb and j, club, reuben, cubano, gyro, cheesesteak,
+    grilled cheese, french dip, sloppy joe, po boy, banh mi, dog, hotdog, corndog, taco, burrito, quesadilla,
+    enchilada, tostada, tamale, chimichanga, empanada, nacho, chilaquile, flauta, taquito, torta, gordita, pupusa,
+    arepa, arroz con pollo, lasagna, baked ziti, ravioli, tortellini, manicotti, stuffed shell, primavera,
+    mac and cheese, mac n cheese, macaroni and cheese, pierogi, pad thai, pad see ew, ramen, pho, laksa, yakisoba,
+    pancit, sushi, california roll, poke, bao, bibimbap, japchae, tteokbokki, kimbap, gimbap, biryani, dosa,
+    uttapam, khichdi, pav bhaji, paella, jambalaya, risotto, bowl, platter, basket, pot pie, shepherd pie,
+    shepherds pie, cottage pie, quiche, spanakopita, benedict, biscuits and gravy, biscuit and gravy`),
+  breakfast: words(`pancake, hotcake, flapjack, waffle, french toast, french toast stick, crepe, oatmeal, oat,
+    porridge, cream of wheat, congee, avocado toast, acai bowl, smoothie bowl, yogurt bowl`),
+  // A main whatever it is made of, without a starch of its own.
+  entree: words(`omelet, omelette, frittata, scramble, scrambler, shakshuka, stir fry, fajita, relleno, meatloaf,
+    kebab, kabob, kofta, shawarma, souvlaki, satay, bulgogi, falafel, stuffed pepper, eggplant parmesan,
+    cauliflower steak, moussaka, stroganoff, schnitzel, katsu`),
+  pot: words(`curry, stew, chili, con carne, tagine, masala, korma, vindaloo, makhani, dal, daal, dhal, dahl, rajma,
+    chole, wat, wot, gumbo, etouffee, goulash, cassoulet, pozole, jjigae, bolognese, green chile, chile verde`),
+  protein: words(`chicken, chick n, chik n, pollo, turkey, duck, beef, steak, brisket, sirloin, london broil,
+    pot roast, pork, carnita, barbacoa, birria, pastor, carne, galbi, kalbi, lamb, goat, veal, rib, loin,
+    tenderloin, chop, cutlet, breast, thigh, wing, drumstick, tender, nugget, patty, meatball, fish, fillet, filet,
+    salmon, tuna, cod, tilapia, pollock, haddock, catfish, trout, mahi, swai, flounder, shrimp, prawn, scallop,
+    mussel, crab`),
+  meatless: words(`tofu, tempeh, seitan, sofrita, paneer, halloumi, egg, egg white, huevo`),
+  cured: words(`bacon, ham, sausage, sausage patty, kielbasa, bratwurst, chorizo, pastrami, spam`),
+  pulse: words(`bean, frijol, lentil, chickpea, garbanzo, chana, edamame, pinto, black eyed pea`),
+  starch: words(`rice, basmati, arroz, pilaf, pulao, potato, spud, yam, fry, tot, hash, hash brown, hashbrown,
+    latke, mash, plantain, toston, maduro, yuca, pasta, noodle, udon, soba, spaghetti, penne, rotini, rigatoni,
+    fettuccine, linguine, cavatappi, farfalle, fusilli, ziti, macaroni, mac, orzo, mein, gnocchi, quinoa, couscous,
+    tabbouleh, tabouli, farro, barley, bulgur, millet, grain, grit, polenta, hominy, stuffing, idli, upma, poha,
+    rice cake, potato cake, potato pancake, scallion pancake, kimchi pancake`),
+  tableBread: words(`naan, roti, chapati, paratha, puri, injera, cornbread, corn bread, corn muffin, breadstick,
+    garlic bread, garlic knot, focaccia, dinner roll, toast`),
+  plainBread: words(`bread, roll, pita, bagel, biscuit, croissant, english muffin, ciabatta, baguette, sourdough,
+    rye, brioche, challah, pumpernickel`),
+  snack: words(`chip, pretzel, popcorn, papadum, cereal, cheerio, chex, corn flake, frosted flake, raisin bran,
+    lucky charm, froot loop, apple jack, toast crunch`),
+  // Holds a filling, and is no dish without one.
+  casing: words(`bun, kaiser, kaiser roll, sub roll, hoagie roll, slider roll, sandwich roll, tortilla, taco shell,
+    tostada shell, crust, dough, batter, waffle mix, pancake mix, cone, tortilla wrap, flour wrap, wheat wrap,
+    grain wrap, white wrap, plain wrap, spinach wrap, tomato wrap, basil wrap, herb wrap, free wrap`),
+  vegetable: words(`vegetable, veggie, broccoli, broccolini, cauliflower, carrot, green bean, string bean, haricot,
+    pea, corn, elote, esquite, spinach, kale, chard, collard, greens, spring mix, cabbage, choy, gai lan, sprout,
+    asparagus, zucchini, squash, calabacita, eggplant, mushroom, portobello, beet, turnip, parsnip, okra,
+    ratatouille, succotash, slaw, coleslaw, gobi, bhindi, baingan, saag, sabzi, kachumber, namul`),
+  // A vegetable dish when cooked, and a topping when raw.
+  garnish: words(`tomato, cucumber, celery, pepper, artichoke, radish, jicama, arugula, bean sprout,
+    alfalfa sprout`),
+  salad: words(`salad, fattoush`),
+  fruit: words(`fruit, fruit salad, fruit bowl, apple, applesauce, apple sauce, banana, orange, clementine,
+    mandarin, tangerine, grapefruit, grape, pear, peach, nectarine, plum, melon, watermelon, cantaloupe, honeydew,
+    pineapple, mango, papaya, kiwi, berry, strawberry, blueberry, raspberry, blackberry`),
+  soup: words(`soup, sopa, caldo, chowder, bisque, broth, minestrone, fagioli, gazpacho, borscht, sambar, rasam,
+    cream of mushroom, cream of broccoli, cream of tomato`),
+  side: words(`yogurt, yoghurt, yogurt parfait, cottage cheese, egg roll, spring roll, lumpia, dumpling, potsticker,
+    gyoza, wonton, mandu, rangoon, samosa, pakora, bhaji, vada, dolma, grape leaves, popper, onion ring,
+    mozzarella stick, cheese curd, fritter, hush puppy`),
+  dessert: words(`cake, cupcake, cheesecake, shortcake, shortbread, cookie, snickerdoodle, macaron, macaroon,
+    biscotti, brownie, blondie, pie, tart, cobbler, crisp, crumble, strudel, pudding, mousse, custard, flan, brulee,
+    gelatin, jello, parfait, ice cream, ice cream sandwich, soft serve, frozen yogurt, gelato, sorbet, sherbet,
+    popsicle, sundae, donut, doughnut, beignet, eclair, muffin, scone, danish, pastry, turnover, churro, sopapilla,
+    tres leches, arroz con leche, cinnamon roll, cinnamon bun, sticky bun, apple fritter, banana bread,
+    pumpkin bread, bar, treat, krispie, fudge, tiramisu, baklava, cannoli, jamun, jalebi, kheer, halwa, kulfi,
+    ladoo, barfi, mochi, bingsu, hotteok, candy, dessert, dessert pizza`),
+  drink: words(`milk, soymilk, oatmilk, juice, oj, coffee, tea, latte, cappuccino, espresso, macchiato, americano,
+    frappe, cold brew, chai, boba, cocoa, hot chocolate, lemonade, limeade, soda, seltzer, cola, coke, pepsi,
+    sprite, fanta, dr pepper, mountain dew, gatorade, powerade, core power, ginger ale, root beer, water, smoothie,
+    shake, milkshake, cider, punch, refresher, kombucha, kefir, eggnog, horchata, lassi, agua, drink, beverage`),
+  sauce: words(`sauce, dressing, vinaigrette, gravy, jus, hollandaise, salsa, pico de gallo, guacamole, hummus,
+    ghanoush, ganoush, dip, spread, mayo, mayonnaise, aioli, remoulade, ketchup, mustard, relish, chutney, achar,
+    raita, labneh, tzatziki, tahini, tapenade, sriracha, sambal, syrup, honey, agave, jam, jelly, preserve,
+    marmalade, compote, butter, ghee, sunbutter, nutella, margarine, oil, vinegar, cream, crema, creamer,
+    half and half, cream cheese, nacho cheese, icing, frosting, glaze, drizzle, seasoning, powder, yeast, topping,
+    garnish, chili crisp, bacon bit, bacon piece, crumbles, cheese crumble, chocolate chip, pickle, pickle chip,
+    tortilla strip, wonton strip, crouton, sprinkle, trail mix, granola, sugar, salt, black pepper, flake,
+    crushed red pepper`),
   // These also name how a dish is cooked ("Chicken Parmesan"), so they decide only when no other food is named.
-  flavor: words(`cheese, cheddar, parmesan, mozzarella, provolone, feta, swiss, queso, pepper jack, marinara, alfredo,
-    pesto, ranch, teriyaki, onion, scallion, shallot, chive, garlic, ginger, basil, cilantro, parsley, oregano, cinnamon,
-    lemon, lime, olive, caper, pickle, jalapeno, pepperoncini, giardiniera, sauerkraut, kimchi, lettuce, romaine, seed,
-    nut, almond, walnut, pecan, peanut, cashew, coconut, raisin, craisin, cranberry, granola, cracker, marshmallow,
-    green onion, green olive, jalapeno pepper, banana pepper, water chestnut, salami, pepperoni, prosciutto, bologna`),
+  flavor: words(`cheese, cheddar, parmesan, mozzarella, provolone, feta, swiss, gouda, muenster, havarti, brie,
+    asiago, gorgonzola, ricotta, cotija, queso, pepper jack, monterey jack, marinara, alfredo, pesto, ranch, caesar,
+    balsamic, thousand island, teriyaki, hoisin, gochujang, mole, chimichurri, harissa, wasabi, onion, scallion,
+    shallot, chive, garlic, ginger, basil, cilantro, parsley, oregano, cinnamon, lemon, lime, olive, caper, avocado,
+    jalapeno, pepperoncini, giardiniera, sauerkraut, kimchi, seaweed, nori, lettuce, romaine, seed, sunflower,
+    pepita, hemp, chia, flax, nut, almond, walnut, pecan, peanut, cashew, pistachio, coconut, raisin, craisin,
+    cranberry, cracker, marshmallow, jalapeno pepper, banana pepper, roasted red pepper, water chestnut, salami,
+    pepperoni, prosciutto, capicola, mortadella, bologna, lox`),
 };
 
 export const PROTEIN_KINDS = ["protein", "meatless", "cured"];
-
-const KIND_OF = new Map(Object.entries(WORDS_BY_KIND).flatMap(([kind, list]) => list.map((word) => [word, kind])));
-const LONGEST_PHRASE = 3;
-const PHRASE_STARTS = new Set([...KIND_OF.keys()].flatMap((word) => (word.includes(" ") ? [word.split(" ")[0]] : [])));
-
-function singular(phrase) {
-  if (KIND_OF.has(phrase)) return phrase;
-  if (!phrase.endsWith("s")) return undefined;
-  return [phrase.slice(0, -1), phrase.replace(/es$/, ""), phrase.replace(/ies$/, "y")].find((form) =>
-    KIND_OF.has(form),
-  );
-}
-
-/** The foods that these lower-case words name, in order, as `{word, kind}`. A phrase beats the words in it. */
-export function foodsIn(tokens) {
-  const foods = [];
-  for (let start = 0; start < tokens.length; start += 1) {
-    const longest = PHRASE_STARTS.has(tokens[start]) ? Math.min(LONGEST_PHRASE, tokens.length - start) : 1;
-    for (let length = longest; length > 0; length -= 1) {
-      const word = singular(length === 1 ? tokens[start] : tokens.slice(start, start + length).join(" "));
-      if (!word) continue;
-      foods.push({ word, kind: KIND_OF.get(word) });
-      start += length - 1;
-      break;
-    }
-  }
-  return foods;
-}
+export const BREAD_KINDS = ["tableBread", "plainBread"];
+export const STARCH_KINDS = ["starch", "snack", ...BREAD_KINDS];

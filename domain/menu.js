@@ -1,6 +1,7 @@
 import { allergenWarning } from "./allergens.js";
 import { suitsDiets, withinCalories } from "./diets.js";
-import { dishKey } from "./dishParts.js";
+import { dishKey } from "./dishName.js";
+import { groupBy } from "./groupBy.js";
 import { MEALS, MEAL_IDS } from "./meals.js";
 import { STALE_AFTER_HOURS } from "./sources.js";
 import { DAY, HOUR, toMillis } from "./time.js";
@@ -9,16 +10,6 @@ export const MENU_DISCLAIMER = "Recipes change. Confirm allergens with dining st
 
 /** "Lunch", or the source's own label, such as "Brunch". */
 export const mealNameOf = ({ meal, mealLabel }) => mealLabel ?? MEALS.find(({ id }) => id === meal).label;
-
-function grouped(dishes, keyOf) {
-  const groups = new Map();
-  for (const dish of dishes) {
-    const key = keyOf(dish);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(dish);
-  }
-  return groups;
-}
 
 const condimentsLast = (a, b) => (a.part === "condiment") - (b.part === "condiment");
 const mostProteinFirst = (a, b) => b.proteinG - a.proteinG;
@@ -29,8 +20,8 @@ export function arrangeMeal(dishes, { diets, calories, avoid }) {
   const passing = dishes
     .filter((dish) => suitsDiets(dish, diets) && withinCalories(dish, calories))
     .sort(diets.includes("high_protein") ? mostProteinFirst : condimentsLast);
-  const byWarning = grouped(passing, (dish) => allergenWarning(dish, avoid) !== null);
-  const stations = grouped(byWarning.get(false) ?? [], ({ station, mealLabel }) => `${station}\n${mealLabel}`);
+  const byWarning = groupBy(passing, (dish) => allergenWarning(dish, avoid) !== null);
+  const stations = groupBy(byWarning.get(false) ?? [], ({ station, mealLabel }) => `${station}\n${mealLabel}`);
   return {
     stations: [...stations].map(([key, served]) => ({
       key,
@@ -53,10 +44,10 @@ export function servingsByDish(items, { today, meal, hallId }) {
     const time = timeOf(dish.date, dish.meal);
     return `${Number(time < timeOf(today, meal))} ${time} ${Number(dish.hallId !== hallId)}`;
   };
-  const byRank = grouped(items, rankOf);
+  const byRank = groupBy(items, rankOf);
   const inOrder = [...byRank.keys()].sort().flatMap((rank) => byRank.get(rank));
-  const sittings = grouped(inOrder, (dish) => [dishKey(dish.name), dish.date, dish.hallId, mealNameOf(dish)].join());
-  return grouped(
+  const sittings = groupBy(inOrder, (dish) => [dishKey(dish.name), dish.date, dish.hallId, mealNameOf(dish)].join());
+  return groupBy(
     [...sittings.values()].map(([first]) => first),
     ({ name }) => dishKey(name),
   );

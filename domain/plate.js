@@ -1,6 +1,8 @@
 import { allergenWarning } from "./allergens.js";
 import { suitsDiets } from "./diets.js";
-import { PLATE_PARTS, dishKey, partOf } from "./dishParts.js";
+import { dishKey, readDishName } from "./dishName.js";
+import { PLATE_PARTS, partOf } from "./dishParts.js";
+import { BREAD_KINDS } from "./foodWords.js";
 import { HEADLINE_KEYS, hasKnownNumbers, toOneDecimal } from "./nutrients.js";
 import { PLATE_GOALS } from "./plateGoals.js";
 import { findAnyPlate } from "./plateSearch.js";
@@ -26,14 +28,14 @@ export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = []
   const allDiets = [...diets, ...target.diets];
   const allowed = (dish) => hasKnownNumbers(dish) && suitsDiets(dish, allDiets) && !allergenWarning(dish, avoid);
   const kept = candidatesFrom(keep.filter(allowed));
-  const keptKeys = new Set(kept.map(({ key }) => key));
-  if (keptKeys.size < keep.length) return null;
+  const keptSlots = new Set(kept.map(({ slot }) => slot));
+  if (keptSlots.size < keep.length) return null;
 
   const shownKeys = except.map((plate) => plate.map(({ name }) => dishKey(name)));
   const shown = new Set(shownKeys.map(signature));
   const problem = {
     kept,
-    candidates: candidatesFrom(menuItems.filter(allowed)).filter(({ key }) => !keptKeys.has(key)),
+    candidates: candidatesFrom(menuItems.filter(allowed)).filter(({ slot }) => !keptSlots.has(slot)),
     goal: target,
     isNew: (plate) => !shown.has(signature(plate.map(({ key }) => key))),
   };
@@ -51,7 +53,10 @@ export const plateTotals = (plate) =>
 
 const signature = (keys) => keys.sort().join("\n");
 
-/** The dishes that can go on a plate, each once however many stations serve it. */
+/**
+ * The dishes that can go on a plate, each once however many stations serve it.
+ * A plate takes one dish of a `slot`: one of each name, and one bread.
+ */
 function candidatesFrom(dishes) {
   const candidates = new Map();
   for (const dish of dishes) {
@@ -62,7 +67,8 @@ function candidatesFrom(dishes) {
     const part = dish.part ?? partOf(dish);
     // Kitchens put zeros on rows that head a build-your-own bar.
     if (!PLATE_PARTS.includes(part) || kcal <= 0) continue;
-    candidates.set(identity, { dish, key, part, isMain: part === "main", kcal, proteinG });
+    const slot = part === "starch" && BREAD_KINDS.includes(readDishName(dish.name).head?.kind) ? "bread" : key;
+    candidates.set(identity, { dish, key, slot, part, isMain: part === "main", kcal, proteinG });
   }
   return [...candidates.values()];
 }

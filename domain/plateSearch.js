@@ -51,22 +51,22 @@ export function findAnyPlate({ kept, candidates, goal, isNew }) {
     return null;
   }
 
-  const byName = new Map(candidates.map(({ key }) => [key, []]));
-  for (const candidate of candidates) byName.get(candidate.key).push(leafOf(candidate));
-  const names = [...byName.values()].map((leaves) => clusterOf(leaves, { oneName: true }));
+  const bySlot = new Map(candidates.map(({ slot }) => [slot, []]));
+  for (const candidate of candidates) bySlot.get(candidate.slot).push(leafOf(candidate));
+  const slots = [...bySlot.values()].map((leaves) => clusterOf(leaves, { oneSlot: true }));
   const keptPicks = kept.map((candidate) => ({ cluster: leafOf(candidate), count: 1 }));
-  const everything = names.length > 0 ? clusterOf(names, { oneName: false }) : null;
+  const everything = slots.length > 0 ? clusterOf(slots, { oneSlot: false }) : null;
 
   for (const count of PLATE_SIZES.map((size) => size - kept.length)) {
-    if (count < 0 || count > names.length) continue;
+    if (count < 0 || count > slots.length) continue;
     const plate = refine(count === 0 ? keptPicks : [...keptPicks, { cluster: everything, count }]);
     if (plate) return plate;
   }
   return null;
 }
 
-/** `capacity` is how many dishes a plate can take from the cluster: just one where they all share a name. */
-function clusterOf(members, { oneName }) {
+/** `capacity` is how many dishes a plate can take from the cluster: just one where they all share a slot. */
+function clusterOf(members, { oneSlot }) {
   if (members.length === 1) return members[0];
   const least = members[0].least.slice();
   const most = members[0].most.slice();
@@ -78,7 +78,7 @@ function clusterOf(members, { oneName }) {
   }
   const spreads = AXES.map((_, axis) => most[axis] - least[axis]);
   const width = Math.max(...spreads);
-  return { members, oneName, capacity: oneName ? 1 : members.length, width, axis: spreads.indexOf(width), least, most };
+  return { members, oneSlot, capacity: oneSlot ? 1 : members.length, width, axis: spreads.indexOf(width), least, most };
 }
 
 /** Splits a cluster in the middle of the axis along which its dishes differ most, the first time that it is asked. */

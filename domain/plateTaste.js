@@ -1,21 +1,24 @@
 // Among the plates that meet a goal, picks one that a person would put together: a main, a vegetable or fruit, and
 // one starch. Each departure from that has a cost, and the cheapest plate wins. No cost is negative.
 import { veganCaveat } from "./diets.js";
-import { readDishName } from "./dishParts.js";
+import { readDishName } from "./dishName.js";
 import { PROTEIN_KINDS } from "./foodWords.js";
 import { PLATE_SIZES, meetsGoal } from "./plateGoals.js";
 
 const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 3.5 };
-const COST_OF_REPEAT = { main: 3.5, vegetable: 0.6, fruit: 2.5, starch: 10, side: 1.5, dessert: 9 };
+const COST_OF_REPEAT = { main: 5, vegetable: 0.6, fruit: 2.5, starch: 10, side: 1.5, dessert: 9 };
 const COST = {
   chance: 2,
   onLastPlate: 1.5,
   slightMain: 1.5,
   mouthful: 1.5,
   doubtfulVeganTag: 2,
-  plainBread: 2.5,
-  friesOrBarePasta: 0.8,
-  meatOnTheSide: 1.5,
+  unknownMain: 0.7,
+  unknownSide: 6,
+  bareStarch: 2.5,
+  fries: 0.8,
+  meatOnTheSide: 4,
+  mainAsASide: 1,
   twoStarchyMains: 1.25,
   sameFoodTwice: 3.5,
   starchWithStarchyMain: 2.5,
@@ -25,13 +28,13 @@ const COST = {
   noStarch: 1.5,
   perKcalShortOfAMeal: 1 / 50,
 };
-const FRIES_OR_BARE_PASTA = /(fries|tots|pasta|noodles)$/;
+const PASTA = /^(pasta|noodle|penne|ziti|farfalle|fusilli|cavatappi|.+(ini|oni|etti|ine))$/;
 const KCAL_OF_A_MEAL = 350;
 const [FEWEST, MOST] = PLATE_SIZES;
 
 // Bounds the time on a huge menu. The plate that is best by then still meets the goal.
-const MOST_STEPS = 50_000;
-const STEPS_TO_WEIGH_A_DISH = 5;
+const MOST_STEPS = 40_000;
+const STEPS_TO_WEIGH_A_DISH = 8;
 
 /** A steady number from 0 to 1 for this seed and name (FNV-1a, then a MurmurHash3 mix). */
 function chance(seed, key) {
@@ -43,9 +46,11 @@ function chance(seed, key) {
 }
 
 function withTaste(candidate, { seed, lastKeys }) {
-  const { key, part, isMain, kcal, proteinG, dish } = candidate;
+  const { key, slot, part, isMain, kcal, proteinG, dish } = candidate;
   const name = readDishName(dish.name);
-  const kind = name.head?.kind;
+  const { kind, word: head } = name.head ?? {};
+  // Sliced bread and boiled pasta wait for a filling or a sauce, which a plate leaves off.
+  const isBare = kind === "plainBread" || kind === "snack" || (dish.fatG < 3 && PASTA.test(head));
   const starchyMain = isMain && (dish.carbsG >= 25 || kind === "meal" || kind === "breakfast");
   const cost =
     COST_OF_PART[part] +
@@ -54,17 +59,18 @@ function withTaste(candidate, { seed, lastKeys }) {
     (isMain && (kcal < 120 || proteinG < 6 || kind === "pulse") ? COST.slightMain : 0) +
     (kcal < (part === "vegetable" || part === "fruit" ? 20 : 45) ? COST.mouthful : 0) +
     (veganCaveat(dish) ? COST.doubtfulVeganTag : 0) +
-    (kind === "bread" ? COST.plainBread : 0) +
-    (part === "starch" && FRIES_OR_BARE_PASTA.test(key) ? COST.friesOrBarePasta : 0);
+    (name.head ? 0 : COST[isMain ? "unknownMain" : "unknownSide"]) +
+    (part === "starch" && isBare ? COST.bareStarch : 0) +
+    (head === "fry" || head === "tot" ? COST.fries : 0);
   const meatSide = part === "side" && kind !== "soup" && name.foods.some((food) => PROTEIN_KINDS.includes(food.kind));
   const foods = name.foods.map(({ word }) => word);
-  return { dish, key, part, isMain, kcal, proteinG, kind, head: name.head?.word, foods, starchyMain, meatSide, cost };
+  return { dish, key, slot, part, isMain, kcal, proteinG, kind, head, foods, starchyMain, meatSide, cost };
 }
 
 function clash(a, b) {
   let cost = b.foods.includes(a.head) ? COST.sameFoodTwice : 0;
   if (a.starchyMain && b.part === "starch") {
-    cost += b.kind === "bread" ? COST.breadWithStarchyMain : COST.starchWithStarchyMain;
+    cost += b.kind === "plainBread" ? COST.breadWithStarchyMain : COST.starchWithStarchyMain;
   }
   if (a.starchyMain && b.starchyMain) cost += COST.twoStarchyMains;
   // Bacon belongs beside eggs or pancakes, but not a scoop of egg salad beside a burger.
@@ -73,12 +79,19 @@ function clash(a, b) {
   return cost;
 }
 
+/** Beans, lo mein or pancakes can be a meal's main, but beside chicken or eggs they are its side. */
+function goesBeside(main, { kind, dish }) {
+  if (kind === "pulse") return main.kind !== "pulse";
+  return !main.starchyMain && (kind === "breakfast" ? dish.meal === "breakfast" : kind === "starch" && dish.kcal < 350);
+}
+
+function costOfRepeat(a, b) {
+  if (a.part !== b.part) return 0;
+  return a.isMain && (goesBeside(a, b) || goesBeside(b, a)) ? COST.mainAsASide : COST_OF_REPEAT[a.part];
+}
+
 const costOfAdding = (next, plate) =>
-  plate.reduce(
-    (cost, dish) =>
-      cost + clash(dish, next) + clash(next, dish) + (dish.part === next.part ? COST_OF_REPEAT[dish.part] : 0),
-    next.cost,
-  );
+  plate.reduce((cost, dish) => cost + clash(dish, next) + clash(next, dish) + costOfRepeat(dish, next), next.cost);
 
 const costOfGaps = (plate, kcal) =>
   (plate.some(({ part }) => part === "vegetable" || part === "fruit") ? 0 : COST.noProduce) +
@@ -121,7 +134,7 @@ export function tastiestPlate({ kept, candidates, goal, isNew }, fallback, varie
       steps += 1;
       const kcal = draft.kcal + next.kcal;
       if (placesLeft === 1 ? !meetsGoal(goal, kcal, draft.proteinG + next.proteinG) : kcal > goal.mostKcal) continue;
-      if (draft.plate.some(({ key }) => key === next.key)) continue;
+      if (draft.plate.some(({ slot }) => slot === next.slot)) continue;
       steps += STEPS_TO_WEIGH_A_DISH;
       fill(adding(draft, next), needsMain ? 0 : index + 1, size, ceiling);
     }

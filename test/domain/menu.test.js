@@ -63,10 +63,10 @@ test("no spelling lets an allergen through, and peanuts, tree nuts, fish and she
     gluten: ["Barley", "Oats"],
     soy: ["Soybean", "Soya"],
     fish: ["Finfish", "Anchovies"],
-    shellfish: ["Shellfish", "Shell fish", "Crustaceans", "Molluscs"],
+    shellfish: ["Shellfish", "Shell fish", "Shelfish", "Crustaceans", "Molluscs"],
     "fish,shellfish": ["Seafood"],
     sesame: ["Sesame Seeds"],
-    "": ["Eggplant", "Nutmeg", "Garlic", "Veggies"],
+    "": ["Eggplant", "Nutmeg", "Garlic", "Veggies", "Pork", "Sulphites", "May contain mustard"],
   };
   for (const [expected, labels] of Object.entries(spellings)) {
     for (const label of labels) {
@@ -80,10 +80,17 @@ test("a warning tells listed, possible, mentioned and unknown allergens apart", 
   const warning = (fields, avoid = ["peanuts", "milk"]) => allergenWarning(stew(fields), avoid);
   assert.equal(warning({ allergens: ["Milk", "May contain peanuts"] }), "Contains milk · May contain peanuts");
   assert.equal(warning({ ingredients: "Coconut milk, peanut butter" }), "Mentions peanuts");
-  assert.equal(warning({ name: "Peanut Stew", ingredients: "" }), "Mentions peanuts");
+  assert.equal(warning({ name: "Peanut Noodles", ingredients: "Noodles, house sauce" }), "Mentions peanuts");
+  assert.equal(warning({ name: "Vegan Mac & Cheese", ingredients: "Pasta, peanut-free sauce" }), null);
   assert.equal(warning({ allergens: null }), "Allergens unknown");
   assert.equal(warning({ allergens: null }, []), null);
   assert.equal(warning({ allergens: ["Soy"] }), null);
+});
+
+test("a code, a typo or a note in place of an allergen rules nothing out", () => {
+  for (const label of ["TN", "7", "Penuts", "Cacahuate", "Ask the chef", "Shared fryer"]) {
+    assert.equal(allergenWarning(stew({ allergens: ["Soy", label] }), ["peanuts"]), "Allergens unclear", label);
+  }
 });
 
 test("unknown numbers show as a dash and pass no calorie filter; the top stop is no limit", () => {

@@ -76,6 +76,44 @@ test("blank allergens are unknown; only a plain no means none", () => {
   );
 });
 
+test("allergens are gathered from every column that holds some", () => {
+  const sheet = [
+    "Dish,Allergen(s),Allergen 2,Contains,Cross-contact",
+    'Satay,"Soy\nFish",Peanuts,Wheat (may contain),Sesame',
+    "Soup,No data,,,",
+  ];
+  assert.deepEqual(column("allergens", sheet), [
+    ["Soy", "Fish", "Peanuts", "May contain wheat", "May contain sesame"],
+    null,
+  ]);
+});
+
+test("a row that holds only a meal, a date or a station heads the rows below it", () => {
+  const { items, warnings } = read([
+    "Date,Dish,kcal",
+    "1/12/27,,",
+    ",BREAKFAST,",
+    ",Grits,90",
+    ",Dinner:,",
+    ",Stew,300",
+  ]);
+  assert.deepEqual(
+    items.map(({ date, meal, name }) => [date, meal, name].join()),
+    ["2027-01-12,breakfast,Grits", "2027-01-12,dinner,Stew"],
+  );
+  assert.deepEqual(warnings, []);
+  assert.deepEqual(column("date", ["Date,Dish", "1/12/27,Grits", "LUNCH,", ",Soup"]), ["2027-01-12", "2027-01-12"]);
+});
+
+test("two diets can share a cell, and a V is not guessed at", () => {
+  const { items, warnings } = read(["Dish,Dietary Notes", "Dal,Vegan & Gluten Free", "Quiche,V"]);
+  assert.deepEqual(
+    items.map(({ tags }) => tags),
+    [["vegan", "gluten_free"], []],
+  );
+  assert.deepEqual(warnings, ['Line 3: "V" could mean vegan or vegetarian; write the whole word.']);
+});
+
 test("diets come from a list or from yes-or-no columns, and only from whole labels", () => {
   const sheet = ["Name,Tags,Vegan", "A,Vegetarian; GF,", "B,,TRUE", "C,Not vegan,no", "Vegan Burger,,"];
   assert.deepEqual(column("tags", sheet), [["vegetarian", "gluten_free"], ["vegan"], [], []]);

@@ -8,8 +8,11 @@ import { splitAllergens } from "./labels.js";
 
 const YES = /^(y|yes|true|t|x|1|✓|✔|contains)$/i;
 const NO = /^(n|no|false|f|0|-)$/i;
-const NO_ALLERGENS = /^(none|no|no (known )?allergens|none listed)\.?$/i;
-const NOT_GIVEN = /^([-–—?]*|#?n\/?a|null|nan|unknown|tbd|not (available|provided))$/i;
+const NO_ALLERGENS = /^(none|no|no (known )?allergens|none (listed|known))\.?$/i;
+const NOT_GIVEN =
+  /^([-–—?]*|#?n\/?a|null|nan|unknown|tb[acd]|pending|no (data|info(rmation)?)|[a-z ]*not (available|provided|listed))$/i;
+const MEAL_HEADING = /^(breakfast|brunch|lunch|dinner|supper|late night):?$/i;
+const VEGAN_OR_VEGETARIAN = /^(v|vg|ve|veg)$/i;
 
 class BadRow extends Error {}
 
@@ -33,8 +36,14 @@ export function read(text, { date, dates = [date], hall }) {
   const above = {};
 
   for (const record of ofHall(records, hall)) {
+    const filled = record.cells.filter(Boolean);
+    if (filled.length === 1 && MEAL_HEADING.test(filled[0])) {
+      above.period = filled[0];
+      continue;
+    }
     // People write a date, meal or station once and leave the cells below it blank, and merged cells export that way.
     for (const field of ["date", "period", "station"]) above[field] = record.cell(field) || above[field];
+    if (!record.cell("name") && filled.every((cell) => Object.values(above).includes(cell))) continue;
     try {
       const dish = { ...readDish(record, columns, warnings), period: above.period, station: above.station };
       for (const day of above.date ? daysNamed(above.date, dateOf, dates) : dates) rows.push({ date: day, ...dish });
@@ -58,6 +67,11 @@ function readDish({ line, cells, cell }, columns, warnings) {
     if (readAmount(value, column)) continue;
     warnings.push(`Line ${line}: "${value.slice(0, 40)}" is not an amount of ${column.heading}, so that is unknown.`);
   }
+  const diets = cell("diets")
+    .split(/[,;|/&+\n]|\band\b/i)
+    .map((label) => label.trim());
+  const unclear = diets.find((label) => VEGAN_OR_VEGETARIAN.test(label));
+  if (unclear) warnings.push(`Line ${line}: "${unclear}" could mean vegan or vegetarian; write the whole word.`);
   const ticked = columns.dietFlags.filter(({ position }) => YES.test(cells[position]));
   return {
     name: cell("name"),
@@ -65,25 +79,30 @@ function readDish({ line, cells, cell }, columns, warnings) {
     section: cell("section"),
     ingredients: cell("ingredients"),
     nutrients: columns.nutrients.map(({ heading, position }) => [heading, cells[position]]),
-    allergens: readAllergens({ cells, cell }, columns.allergenFlags),
+    allergens: readAllergens(cells, columns),
     allergensChecked: true,
-    diets: [...cell("diets").split(/[,;|/]/), ...ticked.map(({ heading }) => heading)],
+    diets: [...diets, ...ticked.map(({ heading }) => heading)],
   };
 }
 
 /** Blank cells mean unknown. Only "none", or a "no" under every allergen's column, means none. */
-function readAllergens({ cells, cell }, flagColumns) {
+function readAllergens(cells, { allergenLists, mayContainLists, allergenFlags }) {
+  const textIn = ({ position }) => cells[position] ?? "";
   const listIn = (text) => (NOT_GIVEN.test(text) || NO_ALLERGENS.test(text) ? [] : splitAllergens(text));
-  const flags = flagColumns.map(({ heading, position }) => ({ heading, value: cells[position] ?? "" }));
+  const flags = allergenFlags.map((column) => ({ heading: column.heading, value: textIn(column) }));
   const listed = [
-    ...listIn(cell("allergens")),
-    ...listIn(cell("mayContain")).map((name) => `${name}*`),
+    ...allergenLists.map(textIn).flatMap(listIn),
+    ...mayContainLists
+      .map(textIn)
+      .flatMap(listIn)
+      .map((name) => `${name}*`),
     ...flags.flatMap(({ heading, value }) =>
       !value || NO.test(value) ? [] : YES.test(value) ? heading : `${heading}*`,
     ),
   ];
   const saysNone =
-    NO_ALLERGENS.test(cell("allergens")) || (flags.length > 0 && flags.every(({ value }) => NO.test(value)));
+    allergenLists.some((column) => NO_ALLERGENS.test(textIn(column))) ||
+    (flags.length > 0 && flags.every(({ value }) => NO.test(value)));
   return listed.length > 0 || saysNone ? listed : null;
 }
 

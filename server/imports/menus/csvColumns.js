@@ -16,18 +16,25 @@ const HEADINGS = {
   portion: [/^(serving|portion)( ?size)?$/, /^size$/],
   hall: [/^(dining ?)?(hall|location|venue)( name)?$/],
   ingredients: [/^ingredients?( list| statement)?$/],
-  allergens: [/^(contains |food )?allerg(ens?|y|ies)( list| info| information| statement)?$/, /^contains$/],
-  mayContain: [/^(may contains?|traces)$/],
-  diets: [/^((diet|dietary) ?)?(diets?|dietary|tags?|labels?|preferences?|restrictions?|info|flags?)$/],
+  diets: [
+    /^((diet|dietary) ?)?(diets?|dietary|tags?|labels?|preferences?|restrictions?|info|flags?)$/,
+    /^(special )?diet/,
+  ],
 };
 
+// Allergens may be spread over several columns, and missing one would hide an allergen, so all of them are read.
+const MAY_CONTAIN_LIST = /^may contains?( allergens?)?$|^(traces|cross contact|cross contamination)\b(?! of)/;
+const ALLERGEN_LIST = /all?erg|^contains$/;
+const SAYS_ABSENT = /\b(free|friendly|no|without|safe)\b/;
+
 /**
- * What a header row's cells stand for: `fields` gives each known field's position, and `nutrients`, `dietFlags` and
- * `allergenFlags` list the columns that hold one amount or one yes-or-no each.
+ * What a header row's cells stand for: `fields` gives each known field's position; `nutrients`, `dietFlags` and
+ * `allergenFlags` list the columns that hold one amount or one yes-or-no each; and `allergenLists` and
+ * `mayContainLists` those that hold names of allergens.
  */
 export function readHeader(cells) {
   const columns = cells.map((cell, position) => ({ heading: cell.slice(0, 80), position }));
-  const words = columns.map(({ heading }) => plainWords(heading));
+  const words = columns.map(({ heading }) => plainWords(heading.replace(/\(s\)/i, "s")));
   const fields = {};
   for (const [field, spellings] of Object.entries(HEADINGS)) {
     const position = spellings.map((spelling) => words.findIndex((word) => spelling.test(word))).find((at) => at >= 0);
@@ -36,14 +43,29 @@ export function readHeader(cells) {
 
   const nutrients = columns.map((column) => ({ ...column, ...nutrientNamed(column.heading) })).filter(({ key }) => key);
   const dietFlags = columns.filter(({ heading }) => tagNamed(heading));
-  const allergenFlags = columns.filter(({ position }) => namesOneAllergen(words[position]));
+  const headed = (matches) =>
+    columns.filter(({ position }) => !SAYS_ABSENT.test(words[position]) && matches(words[position]));
+  const allergenFlags = headed(namesOneAllergen);
+  const listsHeaded = (matches) => headed((heading) => !namesOneAllergen(heading) && matches(heading));
+  const mayContainLists = listsHeaded((heading) => MAY_CONTAIN_LIST.test(heading));
+  const allergenLists = listsHeaded((heading) => ALLERGEN_LIST.test(heading) && !MAY_CONTAIN_LIST.test(heading));
 
   // A table exported with its index has the names under a blank header, just before the first labelled column.
   const firstLabelled = words.findIndex((word) => word && word !== "unnamed 0");
   if (nutrients.length > 0 && firstLabelled > 0) fields.name ??= firstLabelled - 1;
-  const recognized = Object.keys(fields).length + nutrients.length;
-  return { fields, nutrients, dietFlags, allergenFlags, recognized, width: cells.length };
+  const recognized = Object.keys(fields).length + nutrients.length + allergenLists.length;
+  return {
+    fields,
+    nutrients,
+    dietFlags,
+    allergenFlags,
+    allergenLists,
+    mayContainLists,
+    recognized,
+    width: cells.length,
+  };
 }
 
+// "Allergens (milk, egg, soy)" heads a list.
 const namesOneAllergen = (words) =>
-  !/\b(free|no|without|safe)\b/.test(words) && ALLERGENS.some(({ inLabel }) => inLabel.test(words));
+  !/^allergens (\w+ ){2}/.test(words) && ALLERGENS.some(({ inLabel }) => inLabel.test(words));

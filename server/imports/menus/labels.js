@@ -42,10 +42,12 @@ export function allergenLabel(label) {
 
 /** The allergens in a sentence such as "Contains: milk, soy. May contain peanuts and sesame". */
 export function splitAllergens(sentence) {
-  const [certain, ...possible] = sentence.split(/may (?:also )?contains?:?/i);
+  const [certain, ...possible] = sentence
+    .replace(/ ?\((may contain|traces?)\)/gi, "*")
+    .split(/may (?:also )?contains?:?(?: traces of)?|traces of/i);
   const names = (text) =>
     text
-      .split(/[,;|/.&]|\band\b/i)
+      .split(/[,;|/.&+\n]|\band\b/i)
       .map(allergenLabel)
       .filter(Boolean);
   return [...names(certain), ...possible.flatMap(names).map((name) => `${name}*`)];

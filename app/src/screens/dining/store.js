@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { allergenWarning } from "../../../../domain/allergens";
 import { CALORIE_SCALE } from "../../../../domain/diets";
-import { dishKey } from "../../../../domain/dishParts";
+import { dishKey } from "../../../../domain/dishName";
 import { currentMeal } from "../../../../domain/hallHours";
 import { MEAL_IDS, MENU_DAYS } from "../../../../domain/meals";
 import { mealNameOf, servingsByDish } from "../../../../domain/menu";

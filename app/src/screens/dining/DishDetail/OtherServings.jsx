@@ -1,4 +1,4 @@
-import { dishKey } from "../../../../../domain/dishParts";
+import { dishKey } from "../../../../../domain/dishName";
 import { mealNameOf } from "../../../../../domain/menu";
 import { formatDay } from "../../../../../domain/time";
 import { Group, Row } from "../../../components";

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from "react";
-import { dishKey } from "../../../../../domain/dishParts";
+import { dishKey } from "../../../../../domain/dishName";
 import { SEARCH_MAX_LENGTH, searchItems, searchWords } from "../../../../../domain/search";
 import { EmptyState, List, Screen, SearchField, SectionTitle } from "../../../components";
 import { useTheme } from "../../../theme";
