@@ -1,10 +1,13 @@
 import { createReadStream } from "node:fs";
 import { STATUS_CODES } from "node:http";
+import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
 import { setTimeout as wait } from "node:timers/promises";
-import axios from "axios";
 import { isWebAddress, toUrl } from "./addresses.js";
 import { FeedError } from "./FeedError.js";
+
+// Each import's thread loads axios anew, and its CommonJS build is much quicker to load.
+const axios = createRequire(import.meta.url)("axios");
 
 export const MAX_FEED_BYTES = 25_000_000;
 const TIMEOUT_MS = 60_000;

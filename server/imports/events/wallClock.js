@@ -1,6 +1,6 @@
 // A "wall" time is what a clock shows, held as the milliseconds that it would be in UTC. Arithmetic on wall times
 // knows no daylight saving and no process zone, which is how calendars repeat and how all-day events are counted.
-import { DAY } from "../../../domain/time.js";
+import { DAY } from "./units.js";
 
 const zones = new Map();
 

@@ -1,4 +1,4 @@
-import { DAY } from "../../../../domain/time.js";
+import { DAY } from "../units.js";
 import { midnightOf, wallOf } from "../wallClock.js";
 import { repeatsBetween } from "./repeats.js";
 import { localWall, spanAt } from "./schedule.js";

@@ -1,6 +1,6 @@
 import { RRuleTemporal } from "rrule-temporal";
-import { DAY } from "../../../../domain/time.js";
 import { FeedError } from "../../FeedError.js";
+import { DAY } from "../units.js";
 import { midnightOf, readStamp, wallOf } from "../wallClock.js";
 
 const MOST_A_DAY = 24;

@@ -1,5 +1,5 @@
-import { DAY, MINUTE } from "../../../../domain/time.js";
 import { FeedError } from "../../FeedError.js";
+import { DAY, MINUTE } from "../units.js";
 import { allDaySpan, instantOf, midnightOf, readStamp, wallOf } from "../wallClock.js";
 
 const DURATION = /^\+?P(?:(\d{1,3})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,5})H)?(?:(\d{1,7})M)?(?:(\d{1,9})S)?)?$/i;
