@@ -19,8 +19,9 @@ export class Page {
   /** Events that are there but cannot be read. Their earlier copies are not treated as removed. */
   skippedIds = [];
   readable = 0;
-  /** For a paged format, how many rows this page had, and whether another page follows. */
+  /** For a paged format, how many rows this page had, the size that it gave for the whole, and whether more follows. */
   rows;
+  total;
   more = false;
   /** For a feed that its publisher cut off, the start of its last event. Later ones are not treated as removed. */
   completeUntil;

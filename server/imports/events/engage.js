@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { listOf, optionalId, optionalText, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
+import { listOf, optionalId, optionalText, PAGE_SIZE, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
 import { Page } from "./Page.js";
 
 const SEARCH_PATH = "/api/discovery/event/search";
@@ -38,7 +38,7 @@ export function pageAddress(url, { rowsRead, from }) {
     status: "Approved",
     orderByField: "endsOn",
     orderByDirection: "ascending",
-    take: 100,
+    take: PAGE_SIZE,
     skip: rowsRead,
   };
   for (const [name, value] of Object.entries(ours)) query.set(name, value);
@@ -49,7 +49,8 @@ export function readPage(text, { timeZone, rowsRead, url }) {
   const body = readEnvelope(text, envelope, "Engage");
   const page = new Page();
   page.rows = body.value.length;
-  page.more = rowsRead + page.rows < body["@odata.count"];
+  page.total = body["@odata.count"] ?? undefined;
+  page.more = page.total === undefined ? page.rows >= PAGE_SIZE : rowsRead + page.rows < page.total;
 
   for (const row of body.value.filter(({ visibility }) => visibility === "Public")) {
     page.add({ externalId: row.id, title: row.name }, () => {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DAY } from "../../../domain/time.js";
-import { listOf, optionalId, optionalText, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
+import { listOf, optionalId, optionalText, PAGE_SIZE, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
 import { Page } from "./Page.js";
 import { allDaySpan, midnightOf } from "./wallClock.js";
 import { DAYS_AHEAD } from "./window.js";
@@ -40,7 +40,7 @@ export function pageAddress(url, { pagesRead }) {
     address.pathname = address.pathname.replace(/(\/calendar)?\/?$/, "/api/2/events");
   if (!address.searchParams.has("end"))
     address.searchParams.set("days", address.searchParams.get("days") ?? DAYS_AHEAD);
-  address.searchParams.set("pp", 100);
+  address.searchParams.set("pp", PAGE_SIZE);
   address.searchParams.set("page", pagesRead + 1);
   return address.href;
 }
@@ -49,7 +49,8 @@ export function readPage(text, { timeZone, pagesRead }) {
   const body = readEnvelope(text, envelope, "Localist");
   const page = new Page();
   page.rows = body.events.length;
-  page.more = pagesRead + 1 < body.page?.total;
+  page.total = body.page?.total;
+  page.more = page.total === undefined ? page.rows >= PAGE_SIZE : pagesRead + 1 < page.total;
 
   for (const { event: row } of body.events) {
     const instances = row.event_instances.map((item) => item.event_instance);

@@ -30,13 +30,21 @@ export async function readFeed(source, options, load) {
     type: source.type ?? (pages[0].athletics ? "athletics" : "campus"),
     pageUrl: source.pageUrl ?? pages[0].siteUrl ?? siteOf(source.url),
   });
+  const shifted = shiftedWhileRead(pages);
+  if (shifted) warnings.unshift("The feed changed while its pages were read, so no event was taken as removed.");
   const unlisted = warnings.splice(MAX_WARNINGS).length;
   return {
     events,
     warnings: unlisted ? [...warnings, `And ${unlisted} more.`] : warnings,
     skippedIds,
-    completeUntil: pages[0].completeUntil,
+    completeUntil: shifted ? 0 : pages[0].completeUntil,
   };
+}
+
+/** When rows move between one request and the next, some fall between the pages. */
+function shiftedWhileRead(pages) {
+  const ids = pages.flatMap((page) => [...new Set(page.entries.map((entry) => entry.externalId))]);
+  return new Set(ids).size < ids.length || pages.some((page) => page.total !== pages[0].total);
 }
 
 async function readPages(source, options, load) {
@@ -57,7 +65,8 @@ async function readPages(source, options, load) {
     const page = reader.readPage(text, position);
     if (text.includes("\ufffd")) page.warnings.push("The feed is not all UTF-8, so some letters show as \ufffd.");
     const ids = page.entries.map((entry) => entry.externalId).join();
-    const fallsShort = page.rows === 0 ? page.more || pages.length > 0 : ids !== "" && ids === previous;
+    const promised = page.more || pages[0]?.total !== undefined;
+    const fallsShort = page.rows === 0 ? promised : ids !== "" && ids === previous;
     if (url && fallsShort) throw new FeedError(`The feed is incomplete: page ${pages.length + 1} has nothing new.`);
     if (pages.push(page) > MAX_PAGES) throw new FeedError(`The feed has more than ${MAX_PAGES} pages.`);
     rowsRead += page.rows;
