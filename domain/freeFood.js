@@ -66,7 +66,7 @@ export const namesFood = (text) => ANY_FOOD.test(lowerCase(text));
 
 /** Whether an event offers something to eat for nothing, judged by its labels and then sentence by sentence. */
 export function offersFreeFood({ title, description = "", labels = [] }) {
-  if (labels.some((label) => /^free[ _-]?food$|^food provided$/i.test(label))) return true;
+  if (labels.some((label) => /^free[ _-]?food(?:!*$| (?:and|&) )|^food provided$/i.test(label))) return true;
   const text = lowerCase(`${title}\n${description}`);
   if (!ANY_FOOD.test(text)) return false;
 

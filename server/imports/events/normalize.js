@@ -2,17 +2,20 @@ import { decodeHTMLStrict } from "entities";
 import { offersFreeFood } from "../../../domain/freeFood.js";
 import { pictureType } from "../../../domain/pictures.js";
 import { searchWords } from "../../../domain/search.js";
-import { HOUR } from "../../../domain/time.js";
 import { plainLine, plainText } from "../plainText.js";
 import { digest } from "./digest.js";
 import { categoryOf } from "./meaning/category.js";
+import { tidyDescription } from "./meaning/description.js";
 import { awayTest, isListedAsAway, isListedGame } from "./meaning/games.js";
 import { readTitle } from "./meaning/title.js";
+import { HOUR } from "./units.js";
 
 const ASSUMED_LENGTH = 2 * HOUR;
 // Keeps the longest description within what PostgreSQL can index.
 const MAX_SEARCH_WORDS = 2000;
-const SIGN_IN_REQUEST = /\b(sign|log) ?in to (download|see|view|display)\b/i;
+const NO_PLACE = /^(none|n\/a)$|\b((sign|log) ?in|register|rsvp) to (download|see|view|display)\b/i;
+// Google gives an address in place of a name that it does not know.
+const MAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.\w+$/;
 
 /** Turns any reader's entries into events as Belltower stores them. Times are epoch milliseconds. */
 export function normalize(entries, source) {
@@ -23,11 +26,13 @@ export function normalize(entries, source) {
     const { externalId, occurrence, start, end, allDay } = entry;
     const textKey = digest([entry.title, entry.description, entry.location, entry.organizer, entry.labels]);
     if (!described.has(textKey)) described.set(textKey, describe(entry, source));
-    const { calledOff, ...text } = described.get(textKey);
+    const { calledOff, writtenTitle, ...text } = described.get(textKey);
+    const link = webLink(entry.link);
     events.set(`${externalId}\n${occurrence}`, {
       externalId,
       occurrence,
       ...text,
+      description: tidyDescription(text.description, { title: writtenTitle, link }),
       start,
       end: end > start ? end : start + ASSUMED_LENGTH,
       endKnown: end > start,
@@ -35,7 +40,7 @@ export function normalize(entries, source) {
       timeTba: allDay && (source.type === "athletics" || isListedGame(text)),
       cancelled: entry.cancelled || calledOff,
       sourceType: source.type,
-      sourceUrl: webLink(entry.link) ?? webLink(source.pageUrl) ?? null,
+      sourceUrl: link ?? webLink(source.pageUrl) ?? null,
     });
   }
   const all = [...events.values()].sort((a, b) => a.start - b.start);
@@ -44,11 +49,12 @@ export function normalize(entries, source) {
 }
 
 function describe(entry, source) {
-  const { title, calledOff } = readTitle(plainLine(entry.title));
+  const writtenTitle = plainLine(entry.title);
+  const { title, calledOff } = readTitle(writtenTitle);
   const description = plainText(entry.description);
   const place = plainLine(entry.location).replace(/^[, ]+|,$/g, "");
-  const location = SIGN_IN_REQUEST.test(place) ? "" : place;
-  const organizer = plainLine(entry.organizer) || null;
+  const location = NO_PLACE.test(place) ? "" : place;
+  const organizer = plainLine(entry.organizer).replace(MAIL_ADDRESS, "") || null;
   const labels = (entry.labels ?? []).map(plainLine).filter(Boolean);
   const freeFood = offersFreeFood({ title, description, labels });
   const category = categoryOf(
@@ -67,6 +73,7 @@ function describe(entry, source) {
     seriesKey: digest([source.id, title.toLowerCase(), organizer]),
     search: searchWords(title, location, organizer, description).slice(0, MAX_SEARCH_WORDS).join(" "),
     calledOff,
+    writtenTitle,
   };
 }
 

@@ -43,6 +43,8 @@ const byDefinition = (block) => block && zoneOfSample(block.replace(/^(?!BEGIN|E
 
 /** "UTC", "EST5EDT" or "GMT-0500". The Etc zones count westwards. */
 function byOffset(name) {
+  // Publishers write EST all year, but the zone of that name has no daylight saving.
+  if (name === "EST") return "America/New_York";
   const [, sign, hours] = /(?:GMT|UTC) ?([+-])(\d\d?)(?::?00)?(?![\d:])/.exec(name) ?? [];
   return ifZone(sign ? `Etc/GMT${sign === "-" ? "+" : "-"}${Number(hours)}` : name);
 }

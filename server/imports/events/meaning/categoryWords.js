@@ -3,6 +3,10 @@ import { words } from "../../../../domain/wordPatterns.js";
 const LETTER =
   "(?:alpha|beta|gamma|delta|epsilon|zeta|eta|theta|iota|kappa|lambda|mu|nu|xi|omicron|pi|rho|sigma|tau|upsilon|phi|chi|psi|omega)";
 
+export const SPORTS = `(?:base|basket|foot|soft|volley|pickle|dodge|kick|hand|racquet|spike)ball, soccer, hockey, lacrosse,
+  rugby, tennis, golf, swimming, diving, track (?:and|&) field, cross country, wrestling, gymnastic, rowing, fencing,
+  water polo, badminton, cricket, frisbee`;
+
 /** Phrases whose words would point the wrong way. */
 export const MISLEADING = words(
   `phi beta kappa, phi kappa phi, phi theta kappa, psi chi, tau beta pi, chi alpha,
@@ -46,11 +50,7 @@ export const CATEGORY_WORDS = {
     ),
   },
   sports: {
-    telling: words(
-      `sport, athletic, intramural, (?:base|basket|foot|soft|volley|pickle|dodge|kick|hand|racquet|spike)ball, soccer, hockey,
-      lacrosse, rugby, tennis, golf, swimming, diving, track (?:and|&) field, cross country, wrestling, gymnastic, rowing,
-      regatta, fencing, water polo, badminton, cricket, frisbee, tailgate, pep rally, scrimmage, esport`,
-    ),
+    telling: words(`sport, athletic, intramural, ${SPORTS}, regatta, tailgate, pep rally, scrimmage, esport`),
     hinting: words("tournament, championship, invitational, vs, playoff, game ?day"),
   },
   clubs: {

@@ -1,8 +1,10 @@
 const RESULT = /^\[[WLTN]\]\s*/;
-const WORD = "(?:cancell?ed|postponed)";
+const REASON = "(?:due to|because of) [\\w ]{1,40}|until further notice|(?:for )?(?:today|tonight|this week)";
+const WORD = `(?:cancell?ed|postponed)(?: (?:${REASON}))?`;
 // The word must be set apart by punctuation or capitals, or "Canceled Plans: A Comedy" would be called off.
 const CALLED_OFF = [
   new RegExp(`^[*[( ]*(?:event |game )?${WORD} ?(?:[*\\])!:|–—-]+ ?)+`, "i"),
+  new RegExp(`^${WORD}$`, "i"),
   /^(?:CANCELL?ED|POSTPONED)\b ?/,
   new RegExp(` ?[*[(:|–—-]{1,4} ?${WORD}[*\\])!]*$`, "i"),
   / (?:CANCELL?ED|POSTPONED)$/,
