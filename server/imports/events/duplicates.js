@@ -1,35 +1,12 @@
 import { groupBy } from "../../../domain/groupBy.js";
 import { searchWords } from "../../../domain/search.js";
 import { campusDate } from "../../../domain/time.js";
+import { sameFixture } from "./meaning/games.js";
 
-const FILLER = new Set([
-  "a",
-  "an",
-  "the",
-  "and",
-  "of",
-  "at",
-  "vs",
-  "versus",
-  "v",
-  "in",
-  "on",
-  "for",
-  "with",
-  "university",
-]);
-const GENERIC = new Set([
-  "general",
-  "body",
-  "weekly",
-  "monthly",
-  "meeting",
-  "session",
-  "hall",
-  "room",
-  "center",
-  "building",
-]);
+const FILLER = new Set("a an the and of at vs versus v in on for with university".split(" "));
+const GENERIC = new Set("general body weekly monthly meeting session hall room center building".split(" "));
+const BESIDE_THE_GAME = /\b(party|tailgate|bus|trip|pregame|rally)\b/i;
+const OTHER_TEAM = /\b(club|intramural|jv)\b/i;
 // A word that this many simultaneous events share finds no twin, and comparing them all would take quadratic time.
 const MOST_CARDS_A_WORD = 20;
 
@@ -55,14 +32,16 @@ function byPreference(a, b) {
 
 function sameEvent(a, b) {
   const [shorter, longer] = a.words.length <= b.words.length ? [a.words, b.words] : [b.words, a.words];
-  if (shorter.length === 0 || !shorter.every((word) => longer.includes(word))) return false;
+  const contained = shorter.length > 0 && shorter.every((word) => longer.includes(word));
   const telling = distinctive(shorter).length;
   // "Baseball vs. Lakeside" is "State Baseball vs Lakeside - Senior Day", but a watch party for it is not.
   if (isGame(a) !== isGame(b)) {
     const listing = isGame(a) ? b : a;
-    if (telling >= 2)
-      return listing.words === shorter || !/\b(party|tailgate|bus|trip|pregame|rally)\b/i.test(listing.title);
+    const beside = BESIDE_THE_GAME.test(listing.title);
+    if (contained && telling >= 2) return listing.words === shorter || !beside;
+    if (!beside && !OTHER_TEAM.test(listing.title) && sameFixture(a, b)) return true;
   }
+  if (!contained) return false;
   const [here, there] = [a, b].map((event) => distinctive(wordsOf(event.location)));
   const samePlace = here.some((word) => there.includes(word));
   const mayBeSamePlace = samePlace || here.length === 0 || there.length === 0;

@@ -61,8 +61,9 @@ function asRow(event, { id = randomUUID(), correctedCategory: category } = {}) {
 /** Makes one card of an event that several sources list. Saves follow the card, so that nobody loses a reminder. */
 async function foldDuplicates(tx, timeZone) {
   const events = await queries.listPossibleTwins(tx);
-  const standing = events.filter((event) => !event.removed);
-  const removedIds = new Set(events.filter((event) => event.removed).map((event) => event.id));
+  // A card that a moderator hid keeps its place even once its source drops it, or its twin would bring it back.
+  const removedIds = new Set(events.filter((event) => event.removed && !event.hiddenByModerator).map(({ id }) => id));
+  const standing = events.filter(({ id }) => !removedIds.has(id));
   const cards = findDuplicates(standing, timeZone);
 
   const changes = events

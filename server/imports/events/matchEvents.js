@@ -42,6 +42,7 @@ export function matchEvents(events, rows, { now, timeZone }) {
   // Another time on the same day.
   pairBy((it) => [lastingId(it), dayOf(it)]);
   pairBy((it) => [it.seriesKey, it.location, dayOf(it)]);
+  pairBy((it) => [it.seriesKey, dayOf(it)], { candidates: [...missing].filter((row) => row.start > now) });
   // Another day. Only an event that stands alone can be told to have moved: in a series this would be the next date.
   pairBy((it) => [lastingId(it)], {
     among: alone(events, lastingId).filter((event) => !event.occurrence),

@@ -139,6 +139,10 @@ const MOVES = {
     vevent("old", "Recital", on(10), "URL:https://example.edu/r"),
     vevent("new", "Recital", on(25), "URL:https://example.edu/r"),
   ],
+  "an event entered again at another hour and place": [
+    vevent("old", "Choir", on(25, "1700"), "URL:https://example.edu/1"),
+    vevent("new", "Choir", on(25), "URL:https://example.edu/2", "LOCATION:Chapel"),
+  ],
   "a series moved by an hour": [
     vevent("s", "Choir", on(25, "1700"), "RRULE:FREQ=DAILY;COUNT=1"),
     vevent("s", "Choir", on(25), "RRULE:FREQ=DAILY;COUNT=1"),
@@ -200,6 +204,35 @@ test("a game with a time hides its Time TBA twin, and a team's cancellation spea
   await run(campus, [vevent("a", "Football vs Bard", on(10))]);
   assert.deepEqual(await titles(), ["Football vs Bard"]);
   await run(athletics, [vevent("1", "CANCELLED Owls Football vs Bard", "20900310")]);
+  assert.deepEqual(await titles(), []);
+});
+
+test("a game is one card however each source words it, but another team's game is not", async () => {
+  const wordings = [
+    ["State Women's Basketball vs #12 Ames", "Owls Women’s Basketball vs. No. 12 Ames", 1],
+    ["State Softball vs Bard College- Free Admission", "Softball: Owls vs. Bard (Senior Day)", 1],
+    ["State Football vs Fisk", "Homecoming Football Game vs. Fisk", 1],
+    ["State Men's Tennis vs Ames", "Owls Women's Tennis vs. Ames", 2],
+    ["State Baseball vs Ames", "Owls Softball vs. Ames", 2],
+    ["State Hockey vs Ames", "Club Hockey vs. Ames", 2],
+    ["State Soccer vs Ames", "Tailgate: Owls Soccer vs. Ames", 2],
+  ];
+  const feed = (side) => wordings.map((pair, index) => vevent(index, pair[side], on(10 + index)));
+  await run(athletics, feed(0));
+  await run(campus, feed(1));
+  const days = (await listed()).map((event) => new Date(event.start).getUTCDate());
+  assert.deepEqual(
+    days,
+    wordings.flatMap(([, , cards], index) => Array(cards).fill(10 + index)),
+  );
+});
+
+test("an event that a moderator hid does not come back through its twin", async () => {
+  const feed = [vevent("a", "Spring Lantern Walk", on(10))];
+  await run(campus, feed);
+  await run(clubs, feed);
+  await moderator.post(`/moderation/events/${(await listed())[0].id}/hide`, {});
+  await run(campus, []);
   assert.deepEqual(await titles(), []);
 });
 
