@@ -1,3 +1,5 @@
+import { existsSync } from "node:fs";
+import { resolve } from "node:path";
 import { openDatabase } from "../db/index.js";
 import { countItems } from "../imports/listing.js";
 import { hasModerator } from "../imports/queries.js";
@@ -12,6 +14,8 @@ const settingsCheck = (settings, host) => ({
   name: "Settings",
   run() {
     assertFitForPublic(settings, host);
+    const pictures = settings.picturesFolder && resolve(settings.folder, settings.picturesFolder);
+    if (pictures && !existsSync(pictures)) throw new Error(`picturesFolder: there is no folder at ${pictures}.`);
     const noContact = !settings.links.some((link) => link.kind === "emergency");
     return {
       found: `${settings.campus.name}, ${settings.campus.timeZone}, at ${settings.publicUrl}`,

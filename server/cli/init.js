@@ -1,4 +1,4 @@
-import { existsSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 import { addSource } from "../imports/setup/addSource.js";
 import { openDialogue } from "../imports/setup/dialogue.js";
@@ -7,10 +7,12 @@ import { parseSettings } from "../settings/index.js";
 // Valid stand-ins for what has not been answered yet, so that the settings' own rules can judge each answer.
 const UNANSWERED = { name: "Campus", timeZone: "UTC", emailDomains: ["example.edu"], contactEmail: "team@example.edu" };
 
+const listIn = (text) => text.match(/[^\s,;]+/g) ?? [];
+
 const CAMPUS_QUESTIONS = {
   name: { question: "The university's name" },
   timeZone: { question: "Its time zone", fallback: new Intl.DateTimeFormat().resolvedOptions().timeZone },
-  emailDomains: { question: "Students' mail domains, such as example.edu", read: (text) => text.split(/[\s,]+/) },
+  emailDomains: { question: "Students' mail domains, such as example.edu", read: listIn },
   contactEmail: { question: "A mail address where students can reach you" },
 };
 
@@ -21,14 +23,15 @@ const FEED_QUESTIONS = {
 };
 
 const safetyLinks = (value) => (value ? [{ label: "Campus public safety", kind: "emergency", value }] : []);
-const judge = (campus, links) => parseSettings({ campus: { ...UNANSWERED, ...campus }, links }, "Not valid");
+const judge = (draft) => parseSettings({ ...draft, campus: { ...UNANSWERED, ...draft.campus } }, "Not valid");
 
 async function askAboutCampus({ ask }, draft) {
   for (const [key, { question, fallback, read = String }] of Object.entries(CAMPUS_QUESTIONS)) {
-    draft.campus[key] ??= await ask(question, { fallback, accept: (text) => judge({ [key]: read(text) }).campus[key] });
+    const accept = (text) => judge({ campus: { [key]: read(text) } }).campus[key];
+    draft.campus[key] ??= await ask(question, { fallback, accept });
   }
   if (draft.links.length > 0) return;
-  const accept = (text) => judge({}, safetyLinks(text)).links;
+  const accept = (text) => judge({ links: safetyLinks(text) }).links;
   draft.links = await ask("Campus public safety's phone number (Enter to skip)", { accept });
 }
 
@@ -48,9 +51,8 @@ async function mayReplace(file, dialogue) {
 
 async function init({ name, timeZone, emailDomain, contactEmail, publicUrl, safetyPhone, force, ...feeds }, command) {
   const file = command.optsWithGlobals().settings;
-  const given = Object.entries({ name, timeZone, emailDomains: emailDomain, contactEmail }).filter(
-    ([, value]) => value,
-  );
+  const emailDomains = emailDomain?.flatMap(listIn);
+  const given = Object.entries({ name, timeZone, emailDomains, contactEmail }).filter(([, value]) => value);
   const draft = {
     campus: Object.fromEntries(given),
     publicUrl,
@@ -58,7 +60,8 @@ async function init({ name, timeZone, emailDomain, contactEmail, publicUrl, safe
     diningHalls: [],
     links: safetyLinks(safetyPhone),
   };
-  judge(draft.campus, draft.links);
+  judge(draft);
+  mkdirSync(dirname(file), { recursive: true });
 
   const add = (purpose, address) => addSource(draft, { purpose, address, folder: dirname(file) });
   const dialogue = given.length < Object.keys(CAMPUS_QUESTIONS).length ? openDialogue() : undefined;

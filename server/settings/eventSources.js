@@ -7,8 +7,12 @@ export const EVENT_SOURCE_TYPES = ["campus", "athletics"];
 
 const oneOf = (values) => z.enum(values, { error: `Use one of ${values.join(", ")}.` });
 
+/** A web address as a browser shows it, which would otherwise pass for a file's path. */
+export const lacksScheme = (address) =>
+  /^(?:[a-z\d-]+\.)+(?:edu|com|org|net|(?:edu|ac)\.[a-z]{2}|ca)(?:[/?]|$)/i.test(address);
+
 function isReadable({ url, format }) {
-  const isFile = !/^[a-z][a-z+.-]+:/i.test(url);
+  const isFile = !/^(?:[a-z][a-z+.-]+:|https?\/)/i.test(url) && !lacksScheme(url);
   return isFile ? format === "ics" : /^(https?|webcal):\/\/\S+$/i.test(url) && URL.canParse(url);
 }
 
@@ -16,7 +20,7 @@ export const eventSourceSchema = z
   .strictObject({
     id: z.string().regex(/^[\w-]{1,60}$/, "Use letters, digits and dashes."),
     name: line("The name", { min: 1, max: 80 }),
-    type: oneOf(EVENT_SOURCE_TYPES).default("campus"),
+    type: oneOf(EVENT_SOURCE_TYPES).optional(),
     format: oneOf(EVENT_FORMATS),
     url: z.string().trim().min(1, "Give the feed's address."),
     pageUrl: webAddress.optional(),

@@ -149,3 +149,17 @@ test("init replaces a file only when told to, and writes nothing when answers ru
   const unfinished = await init([], { input: "Test U\n" });
   assert.deepEqual([unfinished.code, existsSync(unfinished.file)], [1, false]);
 });
+
+test("init knows a schedule of games by its content, and takes domains with commas", async () => {
+  const games = calendar([vevent("g", "Rifle at Ames", "20900306")], ["PRODID:-//SIDEARM Sports//EN"]);
+  const options = ["--email-domain", "a.example.edu,b.example.edu,", "--events", publisher.serve("/all.ics", games)];
+  const { campus, eventSources } = readSettings((await init([...CAMPUS_OPTIONS, ...options])).file);
+  assert.deepEqual(campus.emailDomains, ["example.edu", "a.example.edu", "b.example.edu"]);
+  assert.deepEqual([eventSources[0].name, eventSources[0].type], ["Athletics", "athletics"]);
+});
+
+test("init refuses a wrong option before it asks anything", async () => {
+  const { code, stdout, stderr } = await init(["--public-url", "belltower"]);
+  assert.deepEqual([code, stdout], [1, ""]);
+  assert.equal(stderr, "error: Not valid: publicUrl: Use a full web address that starts with https://.\n");
+});

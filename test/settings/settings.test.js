@@ -22,6 +22,11 @@ test("a mistake names its key", () => {
     [{ campus: { emailDomain: [] } }, /campus\.emailDomain is not a setting/],
     [{ publicUrl: "https://example.edu/belltower" }, /publicUrl: Use an address without a path/],
     [{ links: [{ label: "Evil", kind: "link", value: "javascript:alert(1)" }] }, /links\[0\]\.value/],
+    [{ campus: { emailDomains: "example.edu" } }, /campus\.emailDomains: Use a list in \[square brackets\]/],
+    [
+      { eventSources: [{ id: "a", name: "A", format: "ics", url: "events.example.edu/calendar/1.ics" }] },
+      /eventSources\[0\]\.url: Use a full web address/,
+    ],
   ];
   for (const [settings, message] of mistakes) assert.throws(() => parse(settings), message);
 });
@@ -37,7 +42,14 @@ test("domains, zones and addresses are tidied", () => {
 
 test("a byte order mark, a comment and a trailing comma are forgiven, and broken JSON is placed by line", () => {
   assert.equal(read(`\ufeff// Ours\n${JSON.stringify(testSettings()).slice(0, -1)},}`).campus.name, "Test University");
-  assert.throws(() => read('{\n  "campus": {}\n  "links": []\n}'), /at 3:3/);
+  assert.throws(() => read('{\n  "campus": {}\n  "links": []\n}'), /line 3, column 3/);
+});
+
+test("a key given twice, or another encoding, is refused by name", () => {
+  const text = JSON.stringify(testSettings({ campus: { name: '{ "name": "A", // name: B' } }));
+  assert.throws(() => read(`{ campus: {},\n${text.slice(1)}`), /campus is given a second time at line 2/);
+  assert.doesNotThrow(() => read(`{ /* campus: } */ // campus: it's {\n${text.slice(1)}`));
+  assert.throws(() => read(Buffer.from(`\ufeff${text}`, "utf16le")), /Save it as UTF-8/);
 });
 
 test("a public address needs PostgreSQL and a mail server", () => {

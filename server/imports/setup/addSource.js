@@ -1,4 +1,5 @@
 import { relative, resolve } from "node:path";
+import { lacksScheme } from "../../settings/eventSources.js";
 import { isWebAddress } from "../addresses.js";
 import { FeedError } from "../FeedError.js";
 import { countItems, listItems } from "../listing.js";
@@ -16,7 +17,8 @@ const USUAL_NAMES = {
  * Tells a feed's format, prints a preview, and adds it to draft settings that will be saved in `folder`.
  * `purpose` is "events", "athletics" or "dining". Throws a FeedError if no feed is found.
  */
-export async function addSource(draft, { purpose, address, folder }) {
+export async function addSource(draft, { purpose, address: given, folder }) {
+  const address = lacksScheme(given) ? `https://${given}` : given;
   const key = purpose === "dining" ? "diningHalls" : "eventSources";
   const { certain, candidates } = purpose === "dining" ? guessHall(address) : guessEventSource(address);
   const typed = candidates.map((entry) => (purpose === "athletics" ? { ...entry, type: purpose } : entry));
@@ -36,14 +38,15 @@ export async function addSource(draft, { purpose, address, folder }) {
 async function firstThatReads(candidates, settingsWith) {
   let firstError;
   for (const entry of candidates) {
-    const settings = settingsWith(entry);
+    // Left without a type, a feed can say for itself that it is a schedule of games.
+    const settings = settingsWith(entry.type === "campus" ? { ...entry, type: undefined } : entry);
     const [{ kind, sample }] = listSources(settings);
     try {
       const { items, warnings } = await sample();
       console.log(`  Format ${entry.format}, ${countItems(kind, items)} coming up.`);
       const lines = listItems(kind, items.slice(0, PREVIEW_LINES), settings.campus.timeZone);
       for (const line of [...lines, ...warnings]) console.log(`    ${line}`);
-      return { entry };
+      return { entry: items[0]?.sourceType ? { ...entry, type: items[0].sourceType } : entry };
     } catch (error) {
       if (!(error instanceof FeedError)) throw error;
       firstError ??= error;
