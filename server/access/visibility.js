@@ -1,6 +1,7 @@
 // Who may see what, as SQL conditions on the unaliased tables. A viewer is null for a guest.
 // "Listed" is what belongs in the shared lists; "visible" adds what an owner or a moderator may open.
-import { sql } from "../db/index.js";
+import { DAYS_SOLD_IN_GRID } from "../../domain/listings.js";
+import { raw, sql } from "../db/index.js";
 
 export const isModerator = (viewer) => viewer?.role === "moderator" && !viewer.banned;
 
@@ -25,8 +26,10 @@ export const listingIsPublished = (viewer) => sql`(
   listings.status <> 'deleted' AND NOT listings.hidden AND ${notBlockedBy(viewer, sql`listings.seller_id`)}
   AND NOT EXISTS (SELECT FROM users AS barred WHERE barred.id = listings.seller_id AND barred.banned))`;
 
+const soldLately = raw(`listings.sold_at > now() - interval '${DAYS_SOLD_IN_GRID} days'`);
+
 export const listingIsListed = (viewer) =>
-  sql`(${listingIsPublished(viewer)} AND (listings.status = 'active' OR listings.sold_at > now() - interval '7 days'))`;
+  sql`(${listingIsPublished(viewer)} AND (listings.status = 'active' OR ${soldLately}))`;
 
 export const listingIsVisible = (viewer) =>
   sql`(listings.status <> 'deleted' AND ${orPrivileged(viewer, sql`listings.seller_id`, listingIsPublished(viewer))})`;
