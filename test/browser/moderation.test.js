@@ -167,7 +167,7 @@ test("a buyer reported from a thread is blocked there, and banned on the kept me
   assert.equal((await accepted(ben.get("/me"))).banned, true);
 });
 
-test("an announcement survives a slip of the thumb, shows on Home and is removed", async (t) => {
+test("an announcement survives a slip of the thumb and an ended session, shows on Home and is removed", async (t) => {
   const page = await visit(t, moderator, "moderation/announcements");
   await tap(page, "Write an announcement");
   await type(page, "Title", "Snow day");
@@ -176,6 +176,8 @@ test("an announcement survives a slip of the thumb, shows on Home and is removed
   await assertAccessible(page);
   await tap(page, "Close");
   await agree(page, "Keep editing");
+  await accepted(moderator.delete("/auth/session"));
+  await signInThroughScreen(page, server, moderator);
   await tap(page, "Post");
   await page.getByRole("button", { name: /^Edit Snow day\. Through/ }).waitFor();
   await assertAccessible(page);

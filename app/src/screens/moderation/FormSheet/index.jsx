@@ -1,4 +1,5 @@
 import { Banner, Button, ButtonRow, Sheet } from "../../../components";
+import { useUser } from "../../../session";
 import { confirmDiscard } from "../../../utils/forms/useLeaveWarning";
 import { attemptIfConfirmed } from "../store";
 
@@ -10,6 +11,8 @@ import { attemptIfConfirmed } from "../store";
  */
 export default function FormSheet({ form, title, submit, removal, onClose, children }) {
   const { isDirty } = form.formState;
+  // If the session ends, the sheet makes way for signing in and then returns with what was typed.
+  const signedIn = Boolean(useUser());
 
   async function close() {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -34,7 +37,7 @@ export default function FormSheet({ form, title, submit, removal, onClose, child
   );
 
   return (
-    <Sheet visible guarded={isDirty} title={title} onClose={close} footer={footer}>
+    <Sheet visible={signedIn} guarded={isDirty} title={title} onClose={close} footer={footer}>
       {children}
       <Banner tone="danger" message={form.formError} />
     </Sheet>
