@@ -3,11 +3,12 @@ import { lowerCase, words, wordsSource } from "./wordPatterns.js";
 // Things that an announcement hardly ever names unless it is handing them out.
 const TREATS = `snack, refreshment, pizza, (?:sweet |tasty |a )treat, treats, (?:light|small) bite, appetizer, hors d'oeuvre,
   do(?:ugh)?nut, bagel, cookie, cupcake, brownie, pastrie, dessert, ice cream, gelato, popsicle, popcorn, s'more, boba,
-  bubble tea, hot (?:chocolate|cocoa), pancake, waffle, taco, burrito, nacho, sandwiche, churro, sundae, muffin, sweets`;
+  bubble tea, hot (?:chocolate|cocoa), pancake, waffle, taco, burrito, nacho, sandwiche, churro, sundae, muffin, sweets,
+  samosa, empanada, boxed lunch(?:es)?`;
 // Things that it may just as well study, sell or name a time of day by.
 const MEALS = `food, meal, breakfast, brunch, lunch(?:es|eon)?, dinner, supper, iftar, feast, buffet, bbq, barbecue, cookout,
   cake, pie, candy, chocolate, cereal, fruit, soup, chili, pasta, ramen, sushi, dumpling, dim sum, burger, hot dog, wings,
-  nugget, chips, cuisine, coffee, chai`;
+  nugget, chips, cuisine, coffee, chai, smoothie, chick-fil-a, chipotle, qdoba, panera`;
 
 const FOOD = wordsSource(`${TREATS}, ${MEALS}`);
 const ANY_FOOD = new RegExp(FOOD);
@@ -19,7 +20,8 @@ const NOT_AN_OFFER = words(
   (?:canned|non-?perishable) food, (?:food|meal|snack)[ -](?:drive|bank|pantr(?:y|ie)|donation|packing|plan|swipe|prep|kit|item),
   food[ -](?:(?:in)?security|waste|system|science|safety|production|justice|policy|industry|access|studie|allerg(?:y|ie)),
   food (?:for thought|court|service|desert|vendor|and agriculture), (?:coffee|ice cream|donut|pizza) (?:shop|house),
-  (?:lunch|dinner) (?:break|hour|time), (?:after|before|your) (?:lunch|dinner|breakfast), (?:browser|uses) cookie`,
+  (?:lunch|dinner) (?:break|hour|time), (?:after|before|your) (?:lunch|dinner|breakfast), (?:browser|uses|third.party) cookie,
+  free (?:speech|will|trade|market), taco bell, (?:snack|food)s? (?:is|are) (?:welcome|allowed)`,
   "g",
 );
 const SAID_FREE = [
@@ -36,7 +38,7 @@ const INVITED = [
     wordsSource(
       `enjoy(?:ing)?, provid(?:e|ing), serving, grab, catered, indulge, munch(?:ing)?, there(?: will|'ll) be,
       we(?: will|'ll) (?:also )?(?:have|be having|serve|offer|bring), (?:come|to|and) eat, eating some,
-      will (?:get|receive), giveaway, (?:handing|giving) (?:out|away)`,
+      we(?: are|'re) ordering, will (?:get|receive), giveaway, (?:handing|giving) (?:out|away)`,
     ),
     40,
     FOOD,
@@ -56,7 +58,7 @@ const DENIED = new RegExp(
 const PAID =
   /\$ ?[1-9]|\b(?:purchase|for sale|sell|selling|sold|buy|concessions?|pre-?order|own expense|on your own)\b/;
 const BROUGHT_OR_DISCUSSED = words(
-  "(?<!ll )bring(?:ing)?(?! \\w+ (?:friend|appetite)), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|chemistry|economics|future) of, about \\w+, through",
+  "(?<!ll )bring(?:ing)?(?! \\w+ (?:friend|appetite)), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|physics|chemistry|economics|future) of, about \\w+, through",
 );
 // Food at such an event is part of what one pays for, unless it is called free.
 const PAID_EVENT =

@@ -69,3 +69,17 @@ test("a home game is not away for an 'at' in the university's name, or for other
     games.map(([title, , away]) => [title, away]),
   );
 });
+
+test("food may be offered by its seller's name, and named without being offered", async () => {
+  const expected = {
+    "Chick-fil-A will be provided!": true,
+    "Come hungry: we're ordering Thai food.": true,
+    "Boxed lunches for all.": true,
+    "Meet recruiters from Taco Bell and Chipotle": false,
+    "Free speech and food politics": false,
+    "Snacks are welcome": false,
+  };
+  for (const [text, offered] of Object.entries(expected)) {
+    assert.equal((await one("Meeting", `DESCRIPTION:${text}`)).freeFood, offered, text);
+  }
+});
