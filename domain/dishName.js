@@ -44,10 +44,15 @@ export function readDishName(name) {
   const foods = foodsIn(tokens);
   const headBefore = (cut) => headOf(foods.filter(({ at }) => at < cut));
   const head = headBefore(tokens.findIndex((token, at) => at > 0 && SERVED_WITH.has(token))) ?? headOf(foods);
-  // "Potatoes and Gravy" are potatoes, though "Corn and Bean Salsa" is salsa.
-  const base = TOPPING_KINDS.includes(head?.kind) && headBefore(tokens.lastIndexOf("and"));
-  return { foods, head: BASE_KINDS.includes(base?.kind) ? base : head };
+  if (!TOPPING_KINDS.includes(head?.kind)) return { foods, head };
+
+  // "Potatoes and Gravy" are potatoes, but "Corn and Bean Salsa" is salsa, and "Pancake and Waffle Syrup" is syrup.
+  const and = tokens.lastIndexOf("and");
+  const base = headBefore(and);
+  return { foods, head: isBase(base) && !foods.some((food) => food.at > and && isBase(food)) ? base : head };
 }
+
+const isBase = (food) => BASE_KINDS.includes(food?.kind);
 
 const headOf = (foods) => foods.findLast(({ kind }) => kind !== "flavor") ?? foods.at(-1);
 

@@ -10,10 +10,11 @@ const GLASSFUL = /\b(([89]|[12]\d) ?fl\.? ?oz|bottle|can|glass|carton)\b/i;
 const CUT_FOR_TOPPING =
   /\b(diced|chopped|shredded|sliced|shaved|grated|crumbled|julienned?|minced|deli|pickled|dried)\b/i;
 const COOKED =
-  /\b(steamed|roast|grilled|saut[eé]|braised|blanched|seasoned|stewed|baked|fried|glazed|charred|stuffed)/i;
+  /\b(steamed|roast|grilled|saut[eé]|braised|blanched|seasoned|stewed|baked|fried|glazed|rubbed|crusted|charred|stuffed)/i;
 const BATCH_PORTION = /\b(batch|recipe|gal(lon)?s?|(full|half|hotel|sheet) (pan|tray)|whole (pizza|pie|cake|loaf))\b/i;
 const ENTREE = /\b(entr[eé]e|main)/i;
 const SWEET_OR_SAVORY = ["cake", "pie", "tart", "bar", "muffin", "turnover", "pastry", "pudding"];
+const COLD_CUTS = ["ham", "turkey", "breast", "beef", "pastrami"];
 const LEAFY_BASES = ["greens", "spring mix"];
 const GRAMS_PER_OUNCE = 28.35;
 
@@ -69,6 +70,9 @@ function partByName(dish, { foods, head }) {
   const names = (...kinds) => foods.some(({ kind }) => kinds.includes(kind));
   const namesProtein = names(...PROTEIN_KINDS);
 
+  // "Cider Glazed Halibut" ends in a food that we have no word for.
+  if (!head.isLast && COOKED.test(dish.name) && isHearty(dish, 15) && head.kind !== "flavor") return "main";
+
   switch (head.kind) {
     case "drink":
       return "drink";
@@ -85,9 +89,11 @@ function partByName(dish, { foods, head }) {
       return hasNumbersOfAMain(dish) && (namesProtein || dish.fatG >= 10) ? "main" : "condiment";
   }
 
+  if (head.kind === "meal" && names("dessert") && !namesProtein && dish.proteinG < 9) return "dessert";
   if (ENTREE.test(dish.portion ?? "")) return "main";
   if (head.kind === "soup") return isHearty(dish, 10) && !isUnder(dish, 180) ? "main" : "side";
   if (head.kind === "fruit" && !namesProtein) return names("drink") ? "drink" : partOfFruit(dish, head);
+  if (COLD_CUTS.includes(head.word) && isUnder(dish, /\bdeli\b/i.test(dish.station) ? 130 : 80)) return "condiment";
   if (CUT_FOR_TOPPING.test(dish.name) && !COOKED.test(dish.name) && !names("salad", "meal", "starch")) {
     if (isUnder(dish, 100) || head.word === "bacon") return "condiment";
     if (isUnder(dish, 130) && namesProtein) return "side";
@@ -125,7 +131,7 @@ function partByKind(dish, head, { names, hasMore }) {
       return names("pulse", ...PROTEIN_KINDS) ? "side" : "vegetable";
     case "vegetable":
     case "garnish":
-      if (isHearty(dish, names("meal", "entree") ? 7 : 12)) return "main";
+      if (isHearty(dish, names("meal", "entree") || (!head.isLast && dish.kcal >= 220) ? 7 : 12)) return "main";
       if (COOKED.test(dish.name) || LEAFY_BASES.includes(head.word)) return "vegetable";
       return isUnder(dish, 20) || !names("vegetable") ? "condiment" : "vegetable";
     case "flavor": {
@@ -141,7 +147,8 @@ function partByKind(dish, head, { names, hasMore }) {
 /** Fruit lends its name to dressings, drinks and sweets, whose numbers give them away. */
 function partOfFruit(dish, head) {
   if (/\bdried\b/i.test(dish.name)) return "condiment";
-  if (!(dish.fatG > 3) && (!(dish.kcal > 135) || (head.isLast && dish.proteinG > 0))) return "fruit";
+  const isTooRich = dish.fatG > 3 || dish.proteinG > 4 || (dish.kcal > 135 && !(head.isLast && dish.proteinG > 0));
+  if (!isTooRich) return "fruit";
   const part = partByNumbers(dish);
   if (part !== "side") return part;
   return energyFrom(dish, "fatG") > 0.55 ? "condiment" : "dessert";
@@ -149,7 +156,7 @@ function partOfFruit(dish, head) {
 
 /** Kitchens sometimes publish a recipe's yield as one serving: more than anyone eats, or more grams than it weighs. */
 function isWholeBatch({ kcal, proteinG, carbsG, fatG, portion }) {
-  if (kcal > 1300 || proteinG > 100 || BATCH_PORTION.test(portion ?? "")) return true;
+  if (kcal > 1300 || proteinG > 100 || (carbsG > 130 && fatG < 10) || BATCH_PORTION.test(portion ?? "")) return true;
   const ounces = /^(\d+(?:\.\d+)?) ?(?:oz|ounce)/i.exec(portion ?? "")?.[1];
   return ounces > 1 && proteinG + carbsG + fatG > ounces * GRAMS_PER_OUNCE * 1.1;
 }

@@ -51,7 +51,9 @@ function withTaste(candidate, { seed, lastKeys }) {
   const { kind, word: head } = name.head ?? {};
   // Sliced bread and boiled pasta wait for a filling or a sauce, which a plate leaves off.
   const isBare = kind === "plainBread" || kind === "snack" || (dish.fatG < 3 && PASTA.test(head));
-  const starchyMain = isMain && (dish.carbsG >= 25 || kind === "meal" || kind === "breakfast");
+  const wantsRice = ["pot", "pulse"].includes(kind) && !name.foods.some((food) => food.kind === "starch");
+  const starchyMain = isMain && ((dish.carbsG >= 25 && !wantsRice) || kind === "meal" || kind === "breakfast");
+  const isUnplaced = !kind || (part === "dessert" && kind !== "dessert");
   const cost =
     COST_OF_PART[part] +
     COST.chance * chance(seed, key) +
@@ -59,7 +61,7 @@ function withTaste(candidate, { seed, lastKeys }) {
     (isMain && (kcal < 120 || proteinG < 6 || kind === "pulse") ? COST.slightMain : 0) +
     (kcal < (part === "vegetable" || part === "fruit" ? 20 : 45) ? COST.mouthful : 0) +
     (veganCaveat(dish) ? COST.doubtfulVeganTag : 0) +
-    (name.head ? 0 : COST[isMain ? "unknownMain" : "unknownSide"]) +
+    (isUnplaced ? COST[isMain ? "unknownMain" : "unknownSide"] : 0) +
     (part === "starch" && isBare ? COST.bareStarch : 0) +
     (head === "fry" || head === "tot" ? COST.fries : 0);
   const meatSide = part === "side" && kind !== "soup" && name.foods.some((food) => PROTEIN_KINDS.includes(food.kind));
@@ -68,7 +70,7 @@ function withTaste(candidate, { seed, lastKeys }) {
 }
 
 function clash(a, b) {
-  let cost = b.foods.includes(a.head) ? COST.sameFoodTwice : 0;
+  let cost = b.foods.includes(a.head) || (a.kind === "pulse" && b.kind === "pulse") ? COST.sameFoodTwice : 0;
   if (a.starchyMain && b.part === "starch") {
     cost += b.kind === "plainBread" ? COST.breadWithStarchyMain : COST.starchWithStarchyMain;
   }

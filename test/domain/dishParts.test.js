@@ -32,15 +32,21 @@ test("a dish's part goes by what its name ends in, its portion and its numbers",
     ],
     fruit: [withMacros("Sliced Peaches", 60, 1, 14, 0)],
     side: [dish("Chicken Noodle Soup", 110, 7), dish("Bacon", 90, 6)],
-    dessert: [dish("Carrot Cake", 350, 4), dish("Rice Pudding", 190, 4)],
+    dessert: [dish("Carrot Cake", 350, 4), dish("Rice Pudding", 190, 4), dish("Cookie Pizza", 310, 4)],
     drink: [dish("Chocolate Milk", 210, 8), dish("Mango Protein Smoothie", 300, 20)],
     condiment: [
       dish("Chicken Gravy", 60, 2),
       dish("Roasted Peanuts", 420, 18, { fatG: 36 }),
       dish("Shredded Carrots", 25, 0),
+      dish("Taco and Burrito Sauce", 90, 1),
+      dish("Oven Roasted Turkey", 60, 11),
       dish("Zhug", 90, 2, { portion: "1 tbsp" }),
     ],
-    batch: [dish("Lamb Stew", 2800, 90), dish("Pulled Pork", 700, 80, { portion: "2 oz" })],
+    batch: [
+      dish("Lamb Stew", 2800, 90),
+      withMacros("Steamed Rice", 820, 16, 180, 2),
+      dish("Pulled Pork", 700, 80, { portion: "2 oz" }),
+    ],
   });
 });
 
@@ -55,7 +61,14 @@ test("a shell, a bun or an empty wrap is no dish", () => {
 
 test("numbers overrule a misleading name", () => {
   assertParts({
-    main: [dish("Salmon Cakes", 280, 20), dish("White Pie", 330, 14), dish("Taco Bar", 520, 26)],
+    main: [
+      dish("Salmon Cakes", 280, 20),
+      dish("White Pie", 330, 14),
+      dish("Taco Bar", 520, 26),
+      dish("Cider Glazed Halibut", 210, 28),
+      withMacros("Orange Roughy", 110, 22, 0, 1),
+      dish("Mushroom Wellington", 380, 9),
+    ],
     dessert: [withMacros("Bananas Foster", 310, 2, 52, 11), dish("Peanut Butter Pie", 480, 14)],
     drink: [withMacros("Orange Crush", 160, 0, 43, 0)],
     condiment: [withMacros("Raspberry Walnut", 110, 0, 9, 8), withMacros("Smoked Gouda", 200, 14, 1, 16)],

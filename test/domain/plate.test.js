@@ -126,6 +126,18 @@ test("a second main, a meat side or a dish that we cannot place is a last resort
   }
 });
 
+test("a curry comes with rice, though it has carbs of its own", () => {
+  const menu = [dish("Chana Masala", 240, 10, { carbsG: 34 }), dish("Aloo Gobi", 160, 4), dish("Jeera Rice", 200, 4)];
+  for (let seed = 0; seed < 30; seed += 1) {
+    const plate = suggestPlate(
+      [...menu, dish("Black Beans", 130, 8)].map((item) => ({ ...item, tags: ["vegan"] })),
+      "plant_based",
+      { seed },
+    );
+    assert.deepEqual(namesOf(plate), namesOf(menu));
+  }
+});
+
 test("the one plate among 1,200 dishes is found", () => {
   const tooRich = Array.from({ length: 1197 }, (_, index) => dish(`Burger ${index}`, 301 + (index % 400), 20));
   const light = [dish("Baked Cod", 300, 30), dish("Lemon Bar", 100, 1), dish("Fudge", 100, 1)];
