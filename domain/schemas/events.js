@@ -19,7 +19,7 @@ export const submissionSchema = z
     location: line("Location", EVENT_LIMITS.location).default(""),
     photoKey: id.nullish(),
     linkUrl: webAddress.nullish(),
-    clientId: clientId.optional(),
+    clientId: clientId.nullish(),
   })
   .refine(({ start, end }) => toMillis(end) > toMillis(start), aboutTheEnd("The end must be after the start."))
   .refine((event) => !hasEnded(event, Date.now()), aboutTheEnd("That time has already passed."));

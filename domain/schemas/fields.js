@@ -28,7 +28,7 @@ export const paragraph = (label, bounds) => boundedText(label, bounds, (text) =>
 export const id = z.guid({ error: "That is not a valid id." }).toLowerCase();
 
 /** Chosen by the client, so that sending the same thing twice makes one row. */
-export const clientId = z.string().regex(/^[\x21-\x7e]{1,100}$/, "clientId takes 1 to 100 letters, digits or marks.");
+export const clientId = z.string("clientId takes 1 to 100 letters, digits or marks.").regex(/^[\x21-\x7e]{1,100}$/);
 
 const inKnownYears = (text) => text >= "1970" && text < "2200";
 
@@ -37,8 +37,10 @@ export const calendarDate = z.iso
   .refine(inKnownYears, "That date is too far away.");
 
 /** Rewritten in UTC, since PostgreSQL refuses some offsets and fractions that ISO 8601 allows. */
-export const instant = z.iso
-  .datetime({ offset: true, error: "Choose a date and time." })
+export const instant = z
+  .string("Choose a date and time.")
+  .overwrite((text) => text.replace(/T\d\d:\d\d(?!:)/, "$&:00"))
+  .check(z.iso.datetime({ offset: true, error: "Choose a date and time." }))
   .refine(inKnownYears, "That date is too far away.")
   .overwrite((text) => new Date(text).toJSON() ?? text);
 

@@ -19,7 +19,6 @@ export function pageQuery(keys, { defaultLimit = 50, maxLimit = 200 } = {}) {
     cursor: z
       .string()
       .transform((text, context) => {
-        if (text === "") return undefined;
         const { data } = position.safeParse(decodeCursor(text));
         if (!data) context.addIssue("That page is not available. Load the list again.");
         return data;

@@ -11,6 +11,11 @@ function parsePath(schema, params) {
   return data;
 }
 
+function withoutBlanks(query) {
+  for (const name in query) if (query[name] === "") delete query[name];
+  return query;
+}
+
 /**
  * Mounts routes that are described as data, which also feeds the API reference.
  *
@@ -28,7 +33,7 @@ export function mountRoutes(app, routes, admit) {
       const result = await route.handle({
         viewer: await admit(route, request),
         params: route.params && parsePath(route.params, request.params),
-        query: route.query && parseInput(route.query, request.query),
+        query: route.query && parseInput(route.query, withoutBlanks(request.query)),
         body: route.body && parseInput(route.body, request.body ?? {}),
         request,
         response,
