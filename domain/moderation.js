@@ -24,5 +24,6 @@ export const DECISION_LABELS = {
   dismiss: "Dismissed",
   hide: "Hidden",
   ban: "Banned",
+  categorize: "Recategorized",
 };
 export const DECISION_ACTIONS = Object.keys(DECISION_LABELS);

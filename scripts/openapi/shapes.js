@@ -205,6 +205,7 @@ export const Decision = thing({
   ...target,
   title: text.nullable(),
   reason: text.nullable(),
+  category: z.enum(EVENT_CATEGORIES).nullable(),
   author: Person.nullable(),
   moderator: Person.nullable(),
   createdAt: time,

@@ -1,6 +1,7 @@
 import { conflict, notFound } from "../http/refusals.js";
 import { queueMail } from "../mail/outbox.js";
 import { reviewMail } from "./mails.js";
+import { applyStandingCorrections, recordCorrection } from "./queries/categories.js";
 import { awaitTurnToDecide, findLogEntry, insertDecision, markUndone } from "./queries/decisions.js";
 import { lockEvent, setReviewStatus } from "./queries/events.js";
 import { applyStandingBans, releaseAddressIfCleared } from "./queries/people.js";
@@ -73,6 +74,14 @@ export function createDecisions({ db, settings }) {
         return settleReports(tx, moderator, "hide", event);
       }),
 
+    correctCategory: (moderator, eventId, category) =>
+      inTurn(async (tx) => {
+        const decision = await insertDecision(tx, moderator, "categorize", await requireEvent(tx, eventId));
+        await recordCorrection(tx, decision.id, category);
+        await applyStandingCorrections(tx, eventId);
+        return decision;
+      }),
+
     settleReport: (moderator, reportId, action) =>
       inTurn(async (tx) => {
         const target = await findReportedTarget(tx, reportId);
@@ -90,6 +99,8 @@ export function createDecisions({ db, settings }) {
           throw (await findLogEntry(tx, decisionId)) ? alreadyDecided("undone this") : notFound("decision");
         if (decision.action in STATUS_AFTER_REVIEW) {
           await moveSubmission(tx, decision.targetId, "pending");
+        } else if (decision.action === "categorize") {
+          await applyStandingCorrections(tx, decision.targetId);
         } else {
           await applyLog(tx, decision, reopenReports);
         }

@@ -1,8 +1,10 @@
 import * as z from "zod";
 import { DECISION_ACTIONS } from "../../domain/moderation.js";
+import { eventCategory } from "../../domain/schemas/events.js";
 import { commaList, id, instant } from "../../domain/schemas/fields.js";
 import { rejectionSchema } from "../../domain/schemas/moderation.js";
 import { startPageQuery, toStartPage } from "../events/paging.js";
+import { findEvent } from "../events/queries.js";
 import { pageQuery, toPage } from "../http/paging.js";
 import { createDecisions } from "./decisions.js";
 import { listLogEntries } from "./queries/decisions.js";
@@ -69,17 +71,28 @@ const decisionRoutes = (decisions) => [
   })),
   {
     path: "/moderation/log/:id/undo",
-    summary: "Undo a decision, which returns its event or its reports to the queue",
+    summary: "Undo a decision. A reviewed event or closed reports return to their queue",
     handle: ({ viewer, params }) => decisions.undo(viewer, params.id),
   },
 ];
 
-export const moderatorRoutes = (context) =>
-  [
-    ...queueRoutes(context.db).map((route) => ({ method: "GET", ...route })),
-    ...decisionRoutes(createDecisions(context)).map((route) => ({
-      method: "POST",
-      params: z.object({ id }),
-      ...route,
-    })),
+const categoryRoute = (db, decisions) => ({
+  method: "PUT",
+  path: "/moderation/events/:id/category",
+  summary: "Correct an event's category, which later imports then leave alone",
+  body: z.object({ category: eventCategory }),
+  async handle({ viewer, params, body }) {
+    await decisions.correctCategory(viewer, params.id, body.category);
+    return findEvent(db, viewer, params.id);
+  },
+});
+
+export function moderatorRoutes(context) {
+  const { db } = context;
+  const decisions = createDecisions(context);
+  const writes = [...decisionRoutes(decisions), categoryRoute(db, decisions)];
+  return [
+    ...queueRoutes(db).map((route) => ({ method: "GET", ...route })),
+    ...writes.map((route) => ({ method: "POST", params: z.object({ id }), ...route })),
   ].map((route) => ({ ...route, access: "moderator" }));
+}

@@ -1,7 +1,7 @@
 -- The moderation log. In this table and the next, the author is whoever posted the target, or the reported person.
 CREATE TABLE decisions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  action text NOT NULL CHECK (action IN ('approve', 'reject', 'dismiss', 'hide', 'ban')),
+  action text NOT NULL CHECK (action IN ('approve', 'reject', 'dismiss', 'hide', 'ban', 'categorize')),
   target_type text NOT NULL,
   target_id uuid NOT NULL,
   author_id uuid REFERENCES users ON DELETE SET NULL,
@@ -9,6 +9,9 @@ CREATE TABLE decisions (
   kept_address text REFERENCES kept_addresses ON DELETE SET NULL,
   title text,
   reason text,
+  -- For 'categorize': where the event went, and what undoing every correction of it restores.
+  category text,
+  uncorrected jsonb,
   moderator_id uuid REFERENCES users ON DELETE SET NULL,
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   undone_by uuid REFERENCES users ON DELETE SET NULL,

@@ -2,7 +2,7 @@ import { empty, sql } from "../../db/index.js";
 import { lockName } from "../../db/locks.js";
 import { personJson } from "./people.js";
 
-const DECISION = sql`id, action, target_type AS "targetType", target_id AS "targetId", title, reason`;
+const DECISION = sql`id, action, target_type AS "targetType", target_id AS "targetId", title, reason, category`;
 const WITH_AUTHOR = sql`${DECISION}, author_id AS "authorId", kept_address AS "keptAddress"`;
 
 const logEntries = sql`

@@ -151,3 +151,31 @@ describe("campus content", () => {
     assert.deepEqual(await labels(), ["Public safety", "Libraries"]);
   });
 });
+
+test("corrected categories are logged, and can be undone in any order", async () => {
+  const id = await addEvent(server.db, { title: "Thursday at six" });
+  const look = async () => {
+    const { category, freeFood, imageUrl } = await accepted(guest.get(`/events/${id}`));
+    return { category, freeFood, imageUrl };
+  };
+  async function correct(category) {
+    await accepted(moderator.put(`/moderation/events/${id}/category`, { category }));
+    const [entry] = await everyItem(colleague, "/moderation/log?action=categorize");
+    assert.deepEqual([entry.title, entry.category, entry.moderator.id], ["Thursday at six", category, moderator.id]);
+    return [entry, await look()];
+  }
+  const atFirst = await look();
+  const [first] = await correct("career");
+  const [second, asFitness] = await correct("fitness");
+  const [third, asFreeFood] = await correct("free_food");
+  assert.deepEqual([asFitness.category, asFreeFood.freeFood], ["fitness", true]);
+
+  for (const [entry, expected] of [
+    [first, asFreeFood],
+    [third, asFitness],
+    [second, atFirst],
+  ]) {
+    await accepted(undo(colleague, entry));
+    assert.deepEqual(await look(), expected);
+  }
+});

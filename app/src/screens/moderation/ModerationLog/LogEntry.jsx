@@ -1,3 +1,4 @@
+import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
 import { AccentCard, Button, IconText, IconTile, Text } from "../../../components";
 import { undoDecision } from "../api";
 import { nameOf } from "../people";
@@ -6,6 +7,7 @@ import { useAge } from "../useAge";
 import useStyles from "./styles";
 
 const EVENT_RETURNS = "The event goes back to the pending queue, and its submitter is told.";
+const CATEGORY_RETURNS = "It goes back to the category that it had, unless it has been moved again since.";
 const REPORTS_RETURN = "Any reports that this decision closed go back to the queue.";
 
 const ACTIONS = {
@@ -14,12 +16,14 @@ const ACTIONS = {
   dismiss: { icon: "flag-outline", tone: "info", verb: "Dismissed reports on", undo: "Undo", effect: REPORTS_RETURN },
   hide: { icon: "eye-off-outline", tone: "warning", verb: "Hid", undo: "Unhide", effect: REPORTS_RETURN },
   ban: { icon: "ban-outline", tone: "danger", verb: "Banned", undo: "Unban", effect: REPORTS_RETURN },
+  categorize: { icon: "pricetag-outline", tone: "info", verb: "Moved", undo: "Undo", effect: CATEGORY_RETURNS },
 };
 
 /** What the decision was about, and a line of context. */
-function describe({ action, author, targetType, title }) {
+function describe({ action, author, targetType, title, category }) {
   if (targetType === "user") return [nameOf(author)];
   const post = title ? `“${title}”` : `a deleted ${targetType}`;
+  if (category) return [`${post} to ${EVENT_CATEGORY_LABELS[category]}`];
   return action === "ban" ? [nameOf(author), `For ${post}`] : [post, author && `Posted by ${author.displayName}`];
 }
 
