@@ -18,6 +18,7 @@ export class Connection {
   #context;
   #token;
   #userId;
+  #watchesThreads = false;
   #authDeadline;
   #work = Promise.resolve();
   #waitingFrames = 0;
@@ -38,6 +39,7 @@ export class Connection {
   }
 
   send(frame) {
+    if (frame.type === "thread:changed" && !this.#watchesThreads) return;
     this.#dropIfNotReading();
     if (this.#isOpen) this.#socket.send(JSON.stringify(frame));
   }
@@ -102,6 +104,7 @@ export class Connection {
     if (fault) throw fault;
     if (frame.type !== "auth" || typeof frame.token !== "string") throw signInRequired();
     this.#token = frame.token;
+    this.#watchesThreads = frame.watchThreads === true;
     const viewer = await this.#identify();
     if (!this.#isOpen) return;
 

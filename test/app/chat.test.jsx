@@ -5,6 +5,7 @@ import { endSession } from "../../app/src/session";
 import { CLOSE_CODES } from "../../domain/chat";
 import { FakeSocket } from "./support/fakeSocket";
 import { refusal, renderApp, STUDENT, TOKEN } from "./support/render";
+import { tap } from "./support/taps";
 
 const ID = "00000000-0000-4000-8000-0000000000aa";
 const GET_MESSAGES = `GET /threads/${ID}/messages`;
@@ -36,7 +37,7 @@ const line = (seq) => ({
 const page = (...items) => ({ items, nextCursor: null });
 const socket = () => FakeSocket.opened.at(-1);
 const deliver = (frame) => act(async () => socket().deliver(frame));
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const press = async (name) => tap(await screen.findByRole("button", { name }));
 const type = async (text) => fireEvent.changeText(await screen.findByLabelText("Message"), text);
 const shown = () => screen.getAllByTestId("message").map((text) => text.props.children);
 
@@ -149,7 +150,10 @@ test("Profile turns off mail about unread messages", async () => {
 test("signing out closes the socket and clears the badge", async () => {
   await open("campus");
   socket().onopen();
-  expect(socket()).toMatchObject({ url: "wss://belltower.example.edu/ws", sent: [{ type: "auth", token: TOKEN }] });
+  expect(socket()).toMatchObject({
+    url: "wss://belltower.example.edu/ws",
+    sent: [{ type: "auth", token: TOKEN, watchThreads: true }],
+  });
   await deliver({ type: "ready" });
   await screen.findByRole("button", { name: "Messages, 1 unread" });
 

@@ -150,7 +150,7 @@ test("scrolling back loads a long conversation to its start", async (t) => {
   await button(page, "Go to the latest message").waitFor({ state: "detached" });
 });
 
-test("a seller blocks a buyer from the thread, and the buyer's next message is refused", async (t) => {
+test("a seller blocks a buyer from the thread, and the buyer's open thread closes", async (t) => {
   const { buyer, seller, thread } = await startConversation(server);
   const [buying, selling] = [await openThread(t, buyer, thread), await openThread(t, seller, thread)];
   await write(buying, "Pay me first");
@@ -159,9 +159,8 @@ test("a seller blocks a buyer from the thread, and the buyer's next message is r
   for (const name of ["More options", "Block Bea Buyer", "Block", "Messages"]) await button(selling, name).click();
   await selling.getByText("No messages yet").waitFor();
 
-  await write(buying, "Hello?");
   await buying.getByText("You can't message this person.", { exact: true }).waitFor();
-  await button(buying, "Discard").click();
+  assert.equal(await field(buying).count(), 0);
   await assertShown(buying, ["Pay me first"]);
 });
 
@@ -173,7 +172,6 @@ test("a deleted account leaves the other's device, and so does everything when t
   await eventually(async () => assert.match(await saved(), /Message 2/));
 
   await seller.delete("/me");
-  await page.reload();
   await page.getByRole("heading", { name: "Deleted user" }).waitFor();
   await assertShown(page, ["Message 1"]);
   assert.equal(await field(page).count(), 0);

@@ -35,3 +35,33 @@ ALTER TABLE users
   ADD message_mail boolean NOT NULL DEFAULT true,
   -- All that this key can do is turn message_mail off.
   ADD unsubscribe_key uuid NOT NULL UNIQUE DEFAULT gen_random_uuid();
+
+-- Tells a thread's two people that its listing, its people or whether it is open has changed. Triggers do this,
+-- since selling, blocking, moderating and deleting an account can each be the cause.
+CREATE FUNCTION announce_thread(thread threads) RETURNS void LANGUAGE sql AS $$
+  SELECT pg_notify('chat_frames', json_build_object(
+    'to', ARRAY[thread.buyer_id, thread.seller_id],
+    'frame', json_build_object('type', 'thread:changed', 'threadId', thread.id))::text)
+$$;
+
+CREATE FUNCTION announce_changed_threads() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  changed record := coalesce(NEW, OLD);
+BEGIN
+  CASE TG_TABLE_NAME
+    WHEN 'threads' THEN PERFORM announce_thread(NEW);
+    WHEN 'listings' THEN PERFORM announce_thread(threads) FROM threads WHERE listing_id = changed.id;
+    WHEN 'users' THEN PERFORM announce_thread(threads) FROM threads WHERE changed.id IN (buyer_id, seller_id);
+    WHEN 'blocks' THEN PERFORM announce_thread(threads) FROM threads
+      WHERE changed.blocker_id IN (buyer_id, seller_id) AND changed.blocked_id IN (buyer_id, seller_id);
+  END CASE;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER threads_changed AFTER UPDATE OF buyer_id, seller_id ON threads
+  FOR EACH ROW EXECUTE FUNCTION announce_changed_threads();
+CREATE TRIGGER threads_changed AFTER UPDATE OF updated_at, status, hidden_by_reports, hidden_by_moderator ON listings
+  FOR EACH ROW EXECUTE FUNCTION announce_changed_threads();
+CREATE TRIGGER threads_changed AFTER UPDATE OF display_name, banned ON users
+  FOR EACH ROW EXECUTE FUNCTION announce_changed_threads();
+CREATE TRIGGER threads_changed AFTER INSERT OR DELETE ON blocks
+  FOR EACH ROW EXECUTE FUNCTION announce_changed_threads();

@@ -7,6 +7,7 @@ import { createSendMessage } from "../../../server/chat/conversations.js";
 import { SOCKETS_PER_PERSON } from "../../../server/chat/switchboard.js";
 import { sql } from "../../../server/db/index.js";
 import { block, connectAs, messagesHeardBy, startLiveConversation, storedBodies } from "../../support/chat.js";
+import { accepted, reportAndDecide, undo } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();
@@ -160,4 +161,29 @@ test("the log holds no token and no message text", async (t) => {
   const { buyer, buying, thread } = await startLiveConversation(t, server);
   await buying.say(thread.id, "Meet at the fountain");
   assert.ok(server.logLines.every((line) => !line.includes("fountain") && !line.includes(buyer.token)));
+});
+
+test("a client that watches its threads hears of whatever changes one, and other clients do not", async (t) => {
+  const { buyer, seller, buying, listing, thread } = await startLiveConversation(t, server);
+  const moderator = await server.signUp("Morgan", { role: "moderator" });
+  const watching = await openChatSocket(server.url);
+  t.after(watching.close);
+  watching.send({ type: "auth", token: buyer.token, watchThreads: true });
+  await watching.receive(({ type }) => type === "ready");
+
+  async function announces(change) {
+    watching.frames.length = 0;
+    const result = await change();
+    assert.deepEqual(await watching.receive(Boolean), { type: "thread:changed", threadId: thread.id });
+    return result;
+  }
+  await announces(() => accepted(seller.patch(`/listings/${listing.id}`, { status: "sold" })));
+  await announces(() => seller.post("/blocks", { blockedId: buyer.id }));
+  await announces(() => seller.delete(`/blocks/${buyer.id}`));
+  const ban = await announces(() => reportAndDecide(moderator, "ban", "user", seller));
+  await announces(() => undo(moderator, ban));
+  await announces(() => reportAndDecide(moderator, "hide", "listing", listing));
+  await announces(() => seller.delete(`/listings/${listing.id}`));
+  await announces(() => seller.delete("/me"));
+  assert.deepEqual(buying.frames, [{ type: "ready" }]);
 });

@@ -77,6 +77,8 @@ const FRAME_HANDLERS = {
     inBackground(error.code === "banned" ? refreshUser() : refreshThread(refused.threadId));
   },
 
+  "thread:changed": ({ threadId }) => inBackground(refreshThread(threadId)),
+
   "thread:read": ({ threadId, seq }) => setState((state) => withReadMark(state, threadId, seq)),
 };
 

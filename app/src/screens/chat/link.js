@@ -46,7 +46,7 @@ export function createLink(token, { onFrame, onSignedOut }) {
   function connect() {
     schedule(retry, ANSWER_MS);
     socket = openSocket();
-    socket.onopen = () => socket.send(JSON.stringify({ type: "auth", token }));
+    socket.onopen = () => socket.send(JSON.stringify({ type: "auth", token, watchThreads: true }));
     socket.onmessage = hear;
     socket.onclose = ({ code }) => {
       retry();
