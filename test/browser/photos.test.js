@@ -58,6 +58,9 @@ test("photos are fitted on the device, retried after a failure and saved in the 
   await page.getByText("Try again in a moment.").waitFor();
   await choose(asFile(await flatImage(80, 60, "transparent").png().toBuffer(), "image/png"));
   await press("Move photo 3 earlier");
+  await page.getByText("A photo didn’t upload.").waitFor();
+  await eventually(async () => assert.equal(await page.getByRole("progressbar").count(), 0));
+  assert.ok(await page.getByRole("button", { name: /^Save/ }).isDisabled());
   await assertAccessible(page);
   await press("Retry photo 3");
   await press("Remove photo 1");

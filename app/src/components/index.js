@@ -40,4 +40,5 @@ export { default as SegmentedTabs } from "./molecules/SegmentedTabs/SegmentedTab
 export { default as Sheet } from "./molecules/Sheet/Sheet";
 export { default as Skeleton } from "./molecules/Skeleton/Skeleton";
 export { default as SwitchRow } from "./molecules/SwitchRow/SwitchRow";
+export { default as TapGuard } from "./molecules/TapGuard/TapGuard";
 export { default as Toast } from "./molecules/Toast/Toast";

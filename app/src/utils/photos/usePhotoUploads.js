@@ -1,9 +1,11 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { PHOTO_MAX_BYTES, PHOTO_TOO_LARGE, PHOTO_UNREADABLE, thumbnailPath } from "../../../../domain/photos";
-import { ensureOnline } from "../connectivity";
+import { ensureOnline, useOnline } from "../connectivity";
 import { uploadPhoto } from "./api";
 import { pickPhotos } from "./pickPhotos";
 import { shrinkPhoto } from "./shrinkPhoto";
+
+const CUT_OFF = "The connection dropped during an upload.";
 
 const keysOf = (photos) => photos.flatMap((photo) => photo.key ?? []);
 const fromKey = (key) => ({ id: key, key, uri: thumbnailPath(key) });
@@ -68,9 +70,15 @@ export function usePhotoUploads({ keys, max, onChange }) {
     } catch (error) {
       // Sending a refused file again would not help.
       if (error.fields?.file) remove(id, error.message);
-      else amend(id, { failure: error.message });
+      else amend(id, { failure: error.code === "offline" ? CUT_OFF : error.message });
     }
   }
+
+  useEffect(() =>
+    useOnline.subscribe((online) => {
+      for (const { id, failure } of latest.current.photos) if (online && failure) upload(id);
+    }),
+  );
 
   async function take(assets) {
     const room = max - latest.current.photos.length;

@@ -1,14 +1,18 @@
 import * as Linking from "expo-linking";
 import { useEffect } from "react";
 import { View } from "react-native";
-import { isUploading, usePhotoUploads } from "../../../utils/photos/usePhotoUploads";
+import { usePhotoUploads } from "../../../utils/photos/usePhotoUploads";
 import FieldError from "../../atoms/FieldError/FieldError";
 import Icon from "../../atoms/Icon/Icon";
 import Text from "../../atoms/Text/Text";
 import Touchable from "../../atoms/Touchable/Touchable";
 import Banner from "../Banner/Banner";
+import TapGuard from "../TapGuard/TapGuard";
 import PhotoTile from "./PhotoTile";
 import useStyles from "./styles";
+
+const UNDER_WAY = "Waiting for your photos to upload…";
+const STUCK = "A photo didn’t upload. Retry it or remove it.";
 
 /**
  * Picks photos, resizes them on the device and uploads them.
@@ -16,20 +20,21 @@ import useStyles from "./styles";
  * @param {number} max
  * @param {string[]} value - The keys of the uploaded photos, in order
  * @param {Function} onChange - Gets the new keys
- * @param {Function} onBusyChange - Gets whether an upload is under way, so that the form can wait for it
+ * @param {Function} onBusyChange - Gets whether the form must wait for a photo that the server lacks, and why
  * @param {string} error - The form's own complaint, such as that a photo is required
  */
 export default function PhotoField({ label = "Photos", max = 1, value, onChange, onBusyChange, hint, error }) {
   const styles = useStyles();
   const { photos, problem, denied, add, remove, moveEarlier, retry } = usePhotoUploads({ keys: value, max, onChange });
   const several = max > 1;
-  const busy = photos.some(isUploading);
-  const complaint = photos.find((photo) => photo.failure)?.failure ?? problem ?? error;
+  const busy = photos.some((photo) => !photo.key);
+  const failure = photos.find((photo) => photo.failure)?.failure;
+  const complaint = failure ?? problem ?? error;
   const place = several && photos.length > 0 ? styles.cell : styles.whole;
 
   useEffect(() => {
-    onBusyChange?.(busy);
-  }, [busy, onBusyChange]);
+    onBusyChange?.(busy, failure ? STUCK : UNDER_WAY);
+  }, [busy, failure, onBusyChange]);
 
   return (
     <View role="group" aria-label={label} style={styles.field}>
@@ -41,7 +46,7 @@ export default function PhotoField({ label = "Photos", max = 1, value, onChange,
       </View>
       <View style={styles.grid}>
         {photos.map((photo, index) => (
-          <View key={photo.id} style={place}>
+          <TapGuard key={photo.id} contents={index} style={place}>
             <PhotoTile
               photo={photo}
               name={several ? `photo ${index + 1}` : "photo"}
@@ -51,7 +56,7 @@ export default function PhotoField({ label = "Photos", max = 1, value, onChange,
               onRetry={() => retry(photo.id)}
               onMoveEarlier={index > 0 ? () => moveEarlier(index) : undefined}
             />
-          </View>
+          </TapGuard>
         ))}
         {photos.length < max && (
           <View style={place}>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { newListingSchema } from "../../../../../domain/schemas/market";
 import { Banner, Button, ButtonRow, FieldError, Screen, Text } from "../../../components";
 import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
@@ -11,7 +11,8 @@ import { toListing } from "./values";
  * @param {Function} onChange - Keeps what is typed. Without it, the form warns before it is dropped
  */
 export default function Editor({ title, values, buttons, onChange, children }) {
-  const [uploading, setUploading] = useState(false);
+  const [waitingFor, setWaitingFor] = useState(null);
+  const followPhotos = useCallback((busy, reason) => setWaitingFor(busy ? reason : null), []);
   const [pressedLabel, setPressedLabel] = useState(null);
   const [opened] = useState(() => toListing(values));
   const send = useRef(null);
@@ -45,9 +46,9 @@ export default function Editor({ title, values, buttons, onChange, children }) {
     <>
       <Banner tone="danger" message={form.formError} />
       {faulty && <FieldError centered message="Check the fields marked in red." />}
-      {uploading && (
+      {waitingFor && (
         <Text centered variant="caption">
-          Waiting for your photos to upload…
+          {waitingFor}
         </Text>
       )}
       <ButtonRow>
@@ -55,7 +56,7 @@ export default function Editor({ title, values, buttons, onChange, children }) {
           <Button
             key={label}
             label={label}
-            disabled={uploading || (form.submitting && label !== pressedLabel)}
+            disabled={Boolean(waitingFor) || (form.submitting && label !== pressedLabel)}
             loading={form.submitting && label === pressedLabel}
             onPress={() => submit(label, onSubmit)}
             {...button}
@@ -68,7 +69,7 @@ export default function Editor({ title, values, buttons, onChange, children }) {
   return (
     <Screen title={title} scrollRef={page} footer={footer}>
       {children}
-      <Fields form={form} onUploading={setUploading} />
+      <Fields form={form} onUploading={followPhotos} />
     </Screen>
   );
 }
