@@ -3,6 +3,7 @@ import * as WebBrowser from "expo-web-browser";
 import { expiryChoices } from "../../app/src/screens/moderation/EditAnnouncements/expiry";
 import { listOf } from "./support/events";
 import { MODERATOR, refusal, renderApp, setOnline, STUDENT } from "./support/render";
+import { tap } from "./support/taps";
 
 const TARGET_ID = "00000000-0000-4000-8000-0000000000aa";
 const THEN = "2027-01-05T15:00:00.000Z";
@@ -44,7 +45,7 @@ const asModerator = (path, answers) => renderApp(`moderation${path}`, { user: MO
 
 /** Presses the topmost control of that name, such as a dialog's. */
 async function choose(name, role = "button") {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await tap((await screen.findAllByRole(role, { name })).at(-1));
 }
 
 test("a student is kept out of moderation, and nothing of it is fetched", async () => {

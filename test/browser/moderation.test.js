@@ -76,8 +76,9 @@ test("Acceptance check 10: Blocking", async (t) => {
   await blocker.getByRole("button", { name: /^Rug/ }).waitFor();
   assert.equal(await blocker.getByRole("button", { name: /^(Futon|Kettle)/ }).count(), 0);
 
-  await tap(blocked, "Send");
   await words(blocked, "You can't message this person.").waitFor();
+  assert.equal(await blocked.getByRole("button", { name: "Send" }).count(), 0);
+  assert.equal((await (await connectAs(t, server, ben)).say(thread.id, "Still there?")).error.code, "blocked");
   assert.deepEqual(await server.db.rows(sql`SELECT body FROM messages`), []);
 
   await blocker.goto("/app/profile/blocked");
@@ -214,4 +215,26 @@ test("a new contact is checked, moved up and shown on the Campus tab", async (t)
       .innerText(),
     /Night nurse/,
   );
+});
+
+test("a double tap on Approve does not approve the event that moves up into its place", async (t) => {
+  await Promise.all([submitEvent(ada), submitEvent(ben)]);
+  const page = await openPhone(t, browser, server);
+  await page.clock.install();
+  await signInAs(page, moderator);
+  await page.goto("/app/moderation/events");
+  const approve = page.getByRole("button", { name: "Approve" });
+  await approve.first().hover();
+  const { x, y } = await approve.first().boundingBox();
+
+  // With the page's clock stopped, the two taps are as close together on a slow machine as on a fast one.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const approvals = [];
+  page.on("request", (request) => request.url().endsWith("/approve") && approvals.push(request));
+  await page.mouse.click(x + 20, y + 20);
+  await eventually(async () => assert.equal(await approve.count(), 1));
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
+  await approve.hover();
+  assert.equal(approvals.length, 1);
 });

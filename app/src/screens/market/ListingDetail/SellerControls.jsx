@@ -1,15 +1,17 @@
 import { useTransition } from "react";
-import { Button, ButtonRow } from "../../../components";
+import { Button, ButtonRow, TapGuard } from "../../../components";
 import { sellerActions } from "../sellerActions";
 
 export function SellerFooter({ listing }) {
   const { edit, sell } = sellerActions(listing);
   const [saving, startSaving] = useTransition();
   return (
-    <ButtonRow>
-      <Button variant="secondary" {...edit} />
-      <Button {...sell} loading={saving} onPress={() => startSaving(sell.onPress)} />
-    </ButtonRow>
+    <TapGuard contents={listing.updatedAt}>
+      <ButtonRow>
+        <Button variant="secondary" {...edit} />
+        <Button {...sell} loading={saving} onPress={() => startSaving(sell.onPress)} />
+      </ButtonRow>
+    </TapGuard>
   );
 }
 

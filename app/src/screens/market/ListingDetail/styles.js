@@ -20,7 +20,7 @@ export default defineStyles(({ card, colors, gap, gutter, scale, target, wide })
     close: { position: "absolute", right: 0, margin: gutter },
 
     headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: gutter },
-    title: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: "60%", minWidth: 0 },
     pills: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: scale(6) },
     facts: { gap: scale(6), paddingTop: gap, borderTopWidth: 1, borderTopColor: colors.divider },
     advice: { paddingHorizontal: scale(6), paddingTop: scale(4) },

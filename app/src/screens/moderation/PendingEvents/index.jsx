@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { EmptyState, List, Screen } from "../../../components";
+import { EmptyState, List, Screen, TapGuard } from "../../../components";
 import { useTheme } from "../../../theme";
 import { decideOnEvent, fetchPendingEvents } from "../api";
 import { useQueue } from "../useQueue";
@@ -24,12 +24,14 @@ export default function PendingEvents() {
         status={queue}
         columns={columns}
         renderItem={({ item: event }) => (
-          <PendingCard
-            event={event}
-            underWay={queue.underWay[event.id]}
-            onApprove={() => queue.tap(event.id, "approve", () => decideOnEvent(event.id, "approve"))}
-            onReject={() => setRejecting(event)}
-          />
+          <TapGuard contents={queue.items.length}>
+            <PendingCard
+              event={event}
+              underWay={queue.underWay[event.id]}
+              onApprove={() => queue.tap(event.id, "approve", () => decideOnEvent(event.id, "approve"))}
+              onReject={() => setRejecting(event)}
+            />
+          </TapGuard>
         )}
         empty={
           <EmptyState

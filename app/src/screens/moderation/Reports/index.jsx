@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { EmptyState, List, Screen } from "../../../components";
+import { EmptyState, List, Screen, TapGuard } from "../../../components";
 import { useTheme } from "../../../theme";
 import { confirm } from "../../../utils/confirm";
 import { decideOnReport, fetchReports } from "../api";
@@ -37,11 +37,13 @@ export default function Reports() {
         data={cases}
         columns={columns}
         renderItem={({ item }) => (
-          <CaseCard
-            reported={item}
-            underWay={queue.underWay[item.targetId]}
-            onDecide={(action) => decide(item, action)}
-          />
+          <TapGuard contents={cases.length}>
+            <CaseCard
+              reported={item}
+              underWay={queue.underWay[item.targetId]}
+              onDecide={(action) => decide(item, action)}
+            />
+          </TapGuard>
         )}
         empty={
           <EmptyState
