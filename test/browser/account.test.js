@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { assertAccessible, launchBrowser, openPhone } from "../support/browser.js";
 import { latestCode, otherThan, signInByMail } from "../support/codes.js";
+import { eventually } from "../support/eventually.js";
 import { startTestServer } from "../support/server.js";
 import { askForCode, signInAs, signInThroughScreen } from "../support/signIn.js";
 
@@ -148,6 +149,18 @@ test("About and the deletion screen say what is kept, and deletion waits for a c
   await page.getByRole("tab", { name: "Home", selected: true }).waitFor();
   assert.equal((await student.get("/me")).status, 401);
   assert.doesNotMatch(await stored(), new RegExp(`${student.token}|${student.id}`));
+});
+
+test("a page that reloads while the student is in their mail still takes the code", async (t) => {
+  const { email } = await server.signUp("Ada");
+  const { page, press, fill, stored } = await openProfile(t);
+  await press("My listings");
+  const code = await askForCode(page, server, email);
+  await page.reload();
+  await fill("8-digit code", code);
+  await page.getByLabel("8-digit code").waitFor({ state: "detached" });
+  assert.match(await stored(), /Ada/);
+  await eventually(async () => assert.doesNotMatch(await stored(), /requestId/));
 });
 
 test("a link cannot put its own words on the sign-in screen, and a mail outage is explained", async (t) => {

@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useRoute } from "@react-navigation/native";
+import { useReloadProofState } from "./useReloadProofState";
 
 /** `sent` is the latest `{ address, requestId, at }` that `send(address)` got from `requestCode`, or null. */
 export function useCodeRequest(requestCode) {
-  const [sent, setSent] = useState(null);
+  const [sent, setSent] = useReloadProofState(`${useRoute().name}.sent`, null);
 
   async function send(address) {
     const { requestId } = await requestCode(address);

@@ -5,6 +5,7 @@ import { useUser } from "../../../session";
 import CodeForm from "../CodeForm";
 import { requestSignInCode, signIn } from "../store";
 import { useCodeRequest } from "../useCodeRequest";
+import { useReloadProofState } from "../useReloadProofState";
 import AddressForm from "./AddressForm";
 import Backdrop from "./Backdrop";
 import NameForm from "./NameForm";
@@ -16,7 +17,7 @@ export default function SignIn({ navigation, route }) {
   const [arrivedSignedIn] = useState(Boolean(useUser()));
   const request = useCodeRequest(requestSignInCode);
   const [address, setAddress] = useState({ email: "" });
-  const [keep, setKeep] = useState(false);
+  const [keep, setKeep] = useReloadProofState("SignIn.keep", false);
   // The right code of someone who has no account yet.
   const [newcomer, setNewcomer] = useState(null);
   const byPhone = "phone" in address;
