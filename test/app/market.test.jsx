@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { useModeration } from "../../app/src/screens/moderation/store";
 import { renderApp, STUDENT, UNREACHABLE } from "./support/render";
+import { tap } from "./support/taps";
 
 const POSTED = "2027-01-05T15:00:00.000Z";
 const LAMP = {
@@ -22,10 +23,7 @@ const OWN_LAMP = { ...LAMP, sellerId: STUDENT.id };
 
 const list = (...items) => ({ items, nextCursor: null });
 
-async function press(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
+const press = async (name) => tap(await screen.findByRole("button", { name }));
 
 test("a listing opens from the grid without the server, swipes, and goes to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
@@ -87,4 +85,10 @@ test("saved searches show their new matches", async () => {
   await renderApp("saved-searches", { user: STUDENT, answers: { "GET /saved-searches": list(search) } });
   expect(await screen.findByText("“lamp” · Free · Furniture")).toBeVisible();
   expect(screen.getByText("99+ new")).toBeVisible();
+});
+
+test("a suspended student is told so in place of the form", async () => {
+  await renderApp("sell", { user: { ...STUDENT, banned: true } });
+  expect(await screen.findByText("Your account is suspended")).toBeVisible();
+  expect(screen.queryByLabelText("Title")).toBeNull();
 });

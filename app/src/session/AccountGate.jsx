@@ -4,25 +4,27 @@ import { EmptyState, Screen } from "../components";
 import { requireAccount } from "./signInPrompt";
 import { useUser } from "./store";
 
-function Refusal({ title, signedIn }) {
-  return (
-    <Screen title={title}>
-      {signedIn ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="For moderators only"
-          message="Your account can’t open this page."
-        />
-      ) : (
-        <EmptyState
-          icon="person-outline"
-          title="Sign in to continue"
-          message="This part of Belltower needs your campus account."
-          action={{ label: "Sign in", variant: "primary", onPress: () => requireAccount() }}
-        />
-      )}
-    </Screen>
-  );
+const SIGN_IN = {
+  icon: "person-outline",
+  title: "Sign in to continue",
+  message: "This part of Belltower needs your campus account.",
+  action: { label: "Sign in", variant: "primary", onPress: () => requireAccount() },
+};
+const NOT_A_MODERATOR = {
+  icon: "lock-closed-outline",
+  title: "For moderators only",
+  message: "Your account can’t open this page.",
+};
+const SUSPENDED = {
+  icon: "lock-closed-outline",
+  title: "Your account is suspended",
+  message: "You can still browse, but not post, sell or message.",
+};
+
+function refusalFor(user, access, isForm) {
+  if (!user) return SIGN_IN;
+  if (access !== "account" && user.role !== access) return NOT_A_MODERATOR;
+  return isForm && user.banned ? SUSPENDED : null;
 }
 
 /**
@@ -33,7 +35,8 @@ function Refusal({ title, signedIn }) {
  */
 export default function AccountGate({ title, access = "account", keepsInput, children }) {
   const user = useUser();
-  const allowed = Boolean(user) && (access === "account" || user.role === access);
+  const refusal = refusalFor(user, access, keepsInput);
+  const allowed = !refusal;
   const [ownerId, setOwnerId] = useState(null);
   if (allowed && ownerId !== user.id) setOwnerId(user.id);
 
@@ -44,7 +47,11 @@ export default function AccountGate({ title, access = "account", keepsInput, chi
           {children}
         </View>
       )}
-      {!allowed && <Refusal title={title} signedIn={Boolean(user)} />}
+      {refusal && (
+        <Screen title={title}>
+          <EmptyState {...refusal} />
+        </Screen>
+      )}
     </>
   );
 }

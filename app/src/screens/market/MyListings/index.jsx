@@ -1,6 +1,7 @@
 import { MAX_ACTIVE_LISTINGS } from "../../../../../domain/listings";
 import { formatAge } from "../../../../../domain/time";
-import { Button, EmptyState, List, Screen, Text } from "../../../components";
+import { Banner, Button, EmptyState, List, Screen, Text } from "../../../components";
+import { useUser } from "../../../session";
 import { useTheme } from "../../../theme";
 import { toast, toastError } from "../../../utils/toast";
 import { useNow } from "../../../utils/useNow";
@@ -10,9 +11,12 @@ import { useMyListings } from "../useListings";
 import OwnListing from "./OwnListing";
 import useStyles from "./styles";
 
+const SUSPENDED = "Your account is suspended, so other students can’t see your listings.";
+
 export default function MyListings({ navigation }) {
   const styles = useStyles();
   const { columns } = useTheme();
+  const { banned } = useUser();
   const now = useNow();
   const timeZone = useTimeZone();
   const listings = useMyListings();
@@ -28,7 +32,13 @@ export default function MyListings({ navigation }) {
     <Screen
       title="My listings"
       scroll={false}
-      footer={<Button label="Sell" icon="camera-outline" onPress={() => navigation.navigate("ListingForm")} />}
+      footer={
+        banned ? (
+          <Banner tone="warning" message={SUSPENDED} />
+        ) : (
+          <Button label="Sell" icon="camera-outline" onPress={() => navigation.navigate("ListingForm")} />
+        )
+      }
     >
       <List
         status={listings}
