@@ -43,7 +43,7 @@ const listingFields = z.object({
   isbn: blankOrParsed(parseIsbn, "That is not a valid ISBN. Check the 10 or 13 digits by the barcode."),
 });
 
-export const newListingSchema = listingFields.extend({ clientId: clientId.optional() });
+export const newListingSchema = listingFields.extend({ clientId: clientId.nullish() });
 
 export const listingChangesSchema = listingFields
   .extend({

@@ -230,3 +230,18 @@ test("offline, listings already seen can be searched and opened, but not one tha
   await button(page, "Mark sold").click();
   await shows(page.getByTestId("toast"), /offline/i);
 });
+
+test("a draft whose answer was lost, reused for another thing, does not replace the first", async (t) => {
+  const page = await open(t, "sell", ada);
+  await fillListing(page, { title: "Futon", price: "40" });
+  await page.route("**/listings", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, "Post listing").click();
+  await eventually(async () => assert.deepEqual(await gridTitles(ada), ["Futon"]));
+
+  await page.reload();
+  await button(page, "Remove photo 1").click();
+  await fillListing(page, { title: "Kettle", price: "5" });
+  await button(page, "Post listing").click();
+  await button(page, "Edit").waitFor();
+  assert.deepEqual(await gridTitles(ada), ["Kettle", "Futon"]);
+});

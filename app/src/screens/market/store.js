@@ -96,7 +96,9 @@ export async function createListing(fields, clientId) {
   let listing = await postListing({ ...fields, clientId });
   // An earlier try that seemed to fail may have arrived. Then this is its row, which the form may have outgrown.
   const outgrown = Object.keys(changedFields(fields, listing)).length > 0;
-  if (listing.status !== "active") listing = await postListing(fields);
+  // With none of its photos left, the draft has been reused for something else, which must not replace it.
+  const sameThing = listing.status === "active" && listing.photoKeys.some((key) => fields.photoKeys.includes(key));
+  if (!sameThing) listing = await postListing({ ...fields, clientId: fields.photoKeys[0] });
   else if (outgrown) listing = await patchListing(listing.id, fields);
 
   remember([listing]);

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { changedFields } from "../../../../../domain/listings";
+import { useUser } from "../../../session";
 import { toast } from "../../../utils/toast";
 import ListingGone from "../ListingGone";
 import { changeListing } from "../store";
@@ -10,7 +11,8 @@ import { valuesOf } from "./values";
 export default function EditListing({ id }) {
   const navigation = useNavigation();
   const { listing, status } = useListing(id);
-  if (!listing) return <ListingGone title="Edit listing" status={status} />;
+  const user = useUser();
+  if (!listing || (user && user.id !== listing.sellerId)) return <ListingGone title="Edit listing" status={status} />;
 
   // The form may have opened on a saved copy, whose other fields must not overwrite newer ones.
   async function save(fields, opened) {
