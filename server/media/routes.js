@@ -8,8 +8,8 @@ import { findPhoto, insertPhoto } from "./queries.js";
 import { receiveFile } from "./receiveFile.js";
 
 // Node has four worker threads. Encoding takes two at most, which leaves the others for gzip and files.
-const ENCODING_AT_ONCE = 2;
-const MAX_WAITING = 200;
+export const ENCODING_AT_ONCE = 2;
+export const MAX_WAITING = 200;
 
 export function mediaRoutes({ db }) {
   const inTurn = pLimit(ENCODING_AT_ONCE);
