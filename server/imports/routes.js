@@ -1,10 +1,5 @@
 import * as z from "zod";
-import { pictureType } from "../../domain/pictures.js";
-import { eventCategory } from "../../domain/schemas/events.js";
-import { id as eventId } from "../../domain/schemas/fields.js";
-import { findEvent } from "../events/queries.js";
 import { notFound } from "../http/refusals.js";
-import { correctCategory } from "./events/queries.js";
 import { sourcesWithHealth } from "./health.js";
 import { sourceJob } from "./jobs.js";
 import { listSources } from "./sources.js";
@@ -50,20 +45,6 @@ export function importRoutes(context) {
         if (!source) throw notFound("source");
         await start(sourceJob(context, source));
         return (await describeSources()).find(({ id }) => id === source.id);
-      },
-    },
-    {
-      method: "PUT",
-      path: "/moderation/events/:id/category",
-      summary: "Correct an event's category, which later imports then leave alone",
-      access: "moderator",
-      params: z.object({ id: eventId }),
-      body: z.object({ category: eventCategory }),
-      async handle({ viewer, params, body: { category } }) {
-        const event = await findEvent(context.db, viewer, params.id);
-        if (!event) throw notFound("event");
-        await correctCategory(context.db, event.id, category, pictureType({ ...event, category }));
-        return findEvent(context.db, viewer, event.id);
       },
     },
   ];

@@ -38,12 +38,6 @@ export const writeEvents = (db, sourceId, events) =>
       series_key = excluded.series_key, search = excluded.search, fingerprint = excluded.fingerprint,
       removed_at_source = false, updated_at = now()`);
 
-export const correctCategory = (db, id, category, picture) =>
-  db.run(sql`
-    UPDATE events SET category = ${category}, category_corrected = true, picture = ${picture},
-      free_food = free_food OR ${category === "free_food"}, updated_at = now()
-    WHERE id = ${id}`);
-
 const hideUnstarted = (db, which, now) =>
   db.run(sql`
     UPDATE events SET removed_at_source = true, updated_at = now()
