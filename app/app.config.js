@@ -56,6 +56,8 @@ function phoneApp({ campus, publicUrl, links, smsGateway, app = {}, folder }) {
       intentFilters: app.androidFingerprints && [sharedLinks],
       // Saved messages and allergens stay on the phone.
       allowBackup: false,
+      // Without it Android 12 and later may hold a reminder back for as long as an hour.
+      permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
       blockedPermissions: [
         "android.permission.SYSTEM_ALERT_WINDOW",
         "android.permission.USE_BIOMETRIC",

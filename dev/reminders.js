@@ -41,7 +41,9 @@ export function createLocalReminders(onOpen) {
           importance: Notifications.AndroidImportance.HIGH,
         });
       }
-      return (await Notifications.requestPermissionsAsync()).granted;
+      // On Android even a needless request pauses the app, and each return to the front checks the reminders again.
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      return granted || (canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
     },
   };
 }

@@ -91,7 +91,13 @@ function checkAndroidProject() {
   const manifest = read("app/android/app/src/main/AndroidManifest.xml");
   const asked = captured(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g);
   // Up to Android 12, the storage pair is how an app asks for photos.
-  assert.deepEqual(asked, ["INTERNET", "READ_EXTERNAL_STORAGE", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
+  assert.deepEqual(asked, [
+    "INTERNET",
+    "READ_EXTERNAL_STORAGE",
+    "SCHEDULE_EXACT_ALARM",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
   assert.match(manifest, /permission\.CAMERA" tools:node="remove"/);
   assert.match(manifest, /android:host="belltower\.example\.org"/);
   assert.match(read("app/android/app/build.gradle"), /applicationId ["']org\.example\.belltower/);

@@ -17,6 +17,7 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -100,6 +101,12 @@ test("the local version schedules and cancels under the event's id", async () =>
   ]);
   await reminders.cancel(CONCERT.id);
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(CONCERT.id);
+});
+
+test.each([true, false])("the system's prompt is not opened again once its answer is %s", async (granted) => {
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce({ granted, canAskAgain: granted });
+  expect(await createLocalReminders(openRemindedEvent).requestPermission()).toBe(granted);
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test("a tap on a reminder that launches the app opens its event", async () => {
