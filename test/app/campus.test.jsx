@@ -45,6 +45,7 @@ test("the back button closes the sheet without calling", async () => {
   const listen = jest.spyOn(BackHandler, "addEventListener");
   await renderApp("campus");
   await press("Call 911");
+  await screen.findByText("Call 911?");
   const [, goBack] = listen.mock.lastCall;
   act(() => expect(goBack()).toBe(true));
   expect(screen.queryByText("Call 911?")).toBeNull();

@@ -16,7 +16,11 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+// The real sheet, from the entry that Metro takes. Its scroll view needs a native one.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet/src"),
+  BottomSheetScrollView: jest.requireActual("react-native").ScrollView,
+}));
 
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),

@@ -32,7 +32,10 @@ export default function OpenSheet({ title, guarded = false, onClose, footer, chi
 
   useEffect(() => {
     Keyboard.dismiss();
-    sheet.current.present();
+    const modal = sheet.current;
+    modal.present();
+    // Unmounted before its first layout, the library would leave the sheet on screen with no owner to close it.
+    return () => modal.dismiss();
   }, []);
 
   useEffect(() => {
