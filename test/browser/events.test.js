@@ -138,6 +138,25 @@ test("the list folds what runs for days, and its search and quick picks work off
   await assertListed(page, ["Yoga"]);
 });
 
+test("a running event is found by search", async (t) => {
+  const page = await open(t, "/app/events");
+  await page.getByRole("searchbox").fill("exhib");
+  await assertListed(page, ["Print exhibition"]);
+});
+
+test("a keyboard can skip the list, and comes back from an event to its card", async (t) => {
+  const page = await open(t, "/app/events");
+  const focused = page.locator(":focus");
+  await button(page, "Skip to the bottom").press("Enter");
+  await page.keyboard.press("Tab");
+  await button(page, "Submit an event").and(focused).waitFor();
+
+  const card = page.getByRole("button", { name: /^Pizza night/ });
+  await card.press("Enter");
+  await button(page, "Back").press("Enter");
+  await card.and(focused).waitFor();
+});
+
 test("the calendar marks campus days that have events, and lists the day that is tapped", async (t) => {
   const page = await open(t, "/app/events");
   const nameOf = (days) => formatDate(addDays(WEDNESDAY, days), "EEEE, MMMM d");

@@ -1,9 +1,12 @@
-import { FlatList, View } from "react-native";
+import { FlatList, Platform, View } from "react-native";
 import Button from "../../atoms/Button/Button";
 import Spinner from "../../atoms/Spinner/Spinner";
 import LoadState from "../LoadState/LoadState";
 import PullToRefresh from "../PullToRefresh/PullToRefresh";
 import useStyles from "./styles";
+
+// On the web any scroll would count as a drag, also the jump to the top that follows a typed letter.
+const KEYBOARD_LEAVES = Platform.OS === "web" ? "none" : "on-drag";
 
 function NextPage({ status }) {
   const styles = useStyles();
@@ -37,6 +40,7 @@ export default function List({
       data={data}
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_LEAVES}
       refreshControl={status && <PullToRefresh status={status} />}
       onEndReached={status?.moreError ? undefined : status?.loadMore}
       ListEmptyComponent={<LoadState status={status}>{empty}</LoadState>}

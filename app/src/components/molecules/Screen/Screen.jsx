@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useContext, useEffect } from "react";
+import { Fragment, useContext, useEffect } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "../../atoms/IconButton/IconButton";
 import Header from "../Header/Header";
 import OfflineBar from "../OfflineBar/OfflineBar";
 import ScrollArea from "../ScrollArea/ScrollArea";
+import Skippable from "./Skippable";
 import useStyles from "./styles";
 import { TabFrame } from "./TabFrame";
+import { useKeyboardPlace } from "./useKeyboardPlace";
 
 /**
  * The frame of every screen: header, offline bar, safe areas and room for the keyboard.
@@ -24,7 +26,9 @@ export default function Screen({ title, right, toolbar, footer, scroll = true, c
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const tab = useContext(TabFrame);
+  const keyboardPlace = useKeyboardPlace();
   const homeBar = tab ? 0 : insets.bottom;
+  const Content = tab ? Skippable : Fragment;
   const back = <IconButton variant="header" icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />;
 
   useEffect(() => {
@@ -32,23 +36,33 @@ export default function Screen({ title, right, toolbar, footer, scroll = true, c
   }, [navigation, tab, title]);
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.screen}>
+    // A tab's only field is its search, whose results need the room that a lifted footer would take.
+    <KeyboardAvoidingView
+      role="main"
+      enabled={!tab}
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      style={styles.screen}
+      {...keyboardPlace}
+    >
       <Header title={title} left={tab?.left ?? back} right={right ?? tab?.right} />
       <OfflineBar />
-      <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-        {toolbar ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            scrollsToTop={false}
-            style={styles.toolbarRoom}
-            contentContainerStyle={styles.toolbar}
-          >
-            {toolbar}
-          </ScrollView>
-        ) : null}
-        {scroll ? <ScrollArea {...scrollProps}>{children}</ScrollArea> : <View style={styles.body}>{children}</View>}
-      </View>
+      <Content>
+        <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+          {toolbar ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              scrollsToTop={false}
+              style={styles.toolbarRoom}
+              contentContainerStyle={styles.toolbar}
+            >
+              {toolbar}
+            </ScrollView>
+          ) : null}
+          {scroll ? <ScrollArea {...scrollProps}>{children}</ScrollArea> : <View style={styles.body}>{children}</View>}
+        </View>
+      </Content>
       <View style={[footer ? styles.footer : null, { paddingBottom: homeBar }]}>
         {footer ? <View style={styles.footerContent}>{footer}</View> : null}
       </View>
