@@ -2,14 +2,14 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as WebBrowser from "expo-web-browser";
-import { Platform, Share, TextInput } from "react-native";
+import { AccessibilityInfo, Platform, Share, TextInput } from "react-native";
 import { revealFocusedField } from "../../app/src/components/molecules/ScrollArea/revealFocusedField";
 import { useCampus } from "../../app/src/screens/campus/store";
 import { openInBrowser } from "../../app/src/utils/browser";
 import { navigationRef } from "../../app/src/utils/navigation";
 import { usePictureSource } from "../../app/src/utils/pictures/usePictureSource";
 import { share } from "../../app/src/utils/share";
-import { CAMPUS, renderApp, SERVER_URL, setOnline, STUDENT, TOKEN } from "./support/render";
+import { CAMPUS, refusal, renderApp, SERVER_URL, setOnline, STUDENT, TOKEN } from "./support/render";
 
 test("Share hands the link to the system's sheet", async () => {
   const sheet = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.sharedAction });
@@ -49,6 +49,20 @@ test("connectivity is probed at our own server, and coming back refreshes the sc
   server.answers["GET /campus"] = { ...CAMPUS, links: [{ ...CAMPUS.links[0], label: "Campus police" }] };
   await setOnline(true);
   expect(await screen.findByText("Campus police")).toBeVisible();
+});
+
+test("a server that has lost its database is probed at once, so that saved data is marked", async () => {
+  await renderApp("campus", { answers: { "GET /campus": refusal(503, "unavailable", "Try again in a moment.") } });
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
+
+test("a field's error is read out on iOS, which has no live regions", async () => {
+  await renderApp("events/new", { user: STUDENT });
+  fireEvent.press(await screen.findByRole("button", { name: "Submit for review" }));
+  const error = "Title needs at least 3 characters.";
+  await screen.findByText(error);
+  const said = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.map(([text]) => text);
+  expect(said.includes(error)).toBe(Platform.OS === "ios");
 });
 
 test.each([

@@ -49,8 +49,10 @@ function refuse(failure) {
   const { config: request, response } = failure;
   if (!request) throw failure;
   const refusal = response?.data?.error;
-  if (!refusal && (!response || GATEWAY_FAILURES.includes(response.status))) {
-    checkConnectivity();
+  const unavailable = !response || GATEWAY_FAILURES.includes(response.status);
+  // Also when the server says itself that its database is down, or saved data would pass for fresh.
+  if (unavailable) checkConnectivity();
+  if (unavailable && !refusal) {
     if (isWrite(request)) toast(OFFLINE_WRITE);
     throw new ApiError({ code: "offline", message: isWrite(request) ? OFFLINE_WRITE : UNREACHABLE });
   }

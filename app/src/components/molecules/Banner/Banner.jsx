@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useTheme } from "../../../theme";
+import { useReadAloud } from "../../../utils/useReadAloud";
 import Icon from "../../atoms/Icon/Icon";
 import IconButton from "../../atoms/IconButton/IconButton";
 import Text from "../../atoms/Text/Text";
@@ -17,6 +18,7 @@ const ICONS = { warning: "warning-outline", danger: "alert-circle-outline", succ
 export default function Banner({ tone = "info", icon, title, message, action, onDismiss, style }) {
   const styles = useStyles();
   const { background, text } = useTheme().colors.tones[tone];
+  useReadAloud(tone === "danger" && (message || title));
   if (!title && !message) return null;
   const announced = tone === "danger" && { role: "alert", "aria-live": "polite" };
 

@@ -32,11 +32,11 @@ export default function Home() {
         <>
           <LiveNow timed={day.live} ongoing={day.ongoing} clock={clock} />
           <Today events={day.restOfToday} featured={featured} clock={clock} />
+          <NextSaved clock={clock} />
         </>
       ) : (
         <LoadState status={status} />
       )}
-      <NextSaved clock={clock} />
       {day?.restOfToday.length < FULL_DAY && <ComingUp events={day.comingUp} featured={featured} clock={clock} />}
       <FavoriteDishes today={clock.today} />
       <Announcements clock={clock} />
