@@ -20,7 +20,8 @@ test.each(Object.entries({ light: lightColors, dark: darkColors }))(
 test.each([
   ["a small phone", 320, 320, { hundred: 90, target: 44, columns: 1, contentWidth: 320 }],
   ["a phone on its side", 844, 390, { hundred: 100, target: 44, columns: 2, contentWidth: 776 }],
-  ["a large tablet", 1366, 1024, { hundred: 135, target: 59, columns: 2, contentWidth: 960 }],
+  ["a tablet", 820, 820, { hundred: 135, target: 59, columns: 2, contentWidth: 754 }],
+  ["a laptop", 1366, 768, { hundred: 100, target: 44, columns: 2, contentWidth: 960 }],
 ])("sizes on %s", (device, width, shortSide, expected) => {
   const theme = createTheme({ dark: false, width, shortSide, fontScale: 1 });
   expect({ ...theme, hundred: theme.scale(100) }).toMatchObject(expected);

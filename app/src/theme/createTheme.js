@@ -2,8 +2,11 @@ import { darkColors, lightColors } from "./colors";
 
 const DESIGN_WIDTH = 390;
 const TABLET_FROM = 600;
+// A laptop, or a tablet on its side, is short of height: enlarged bars and buttons would leave little between them.
+const LAPTOP_FROM = 1100;
 const WIDEST_CONTENT = 960;
 const SMALLEST_TARGET = 44;
+const LARGE_TEXT_FROM = 1.4;
 // Below 0.9, captions on a 320 pt phone become too small to read.
 const SCALE_LIMITS = { least: 0.9, most: 1.35 };
 
@@ -16,10 +19,11 @@ const SCALE_LIMITS = { least: 0.9, most: 1.35 };
  */
 export function createTheme({ dark, width, shortSide, fontScale }) {
   const colors = dark ? darkColors : lightColors;
-  const ratio = Math.min(width, shortSide) / DESIGN_WIDTH;
+  const ratio = width >= LAPTOP_FROM ? 1 : Math.min(width, shortSide) / DESIGN_WIDTH;
   const factor = Math.min(Math.max(ratio, SCALE_LIMITS.least), SCALE_LIMITS.most);
   const scale = (size) => Math.round(size * factor);
   const wide = width >= TABLET_FROM;
+  const largeText = fontScale >= LARGE_TEXT_FROM;
   const contentWidth = wide ? Math.min(Math.round(width * 0.92), WIDEST_CONTENT) : width;
   const gutter = scale(14);
   const radius = scale(14);
@@ -29,8 +33,9 @@ export function createTheme({ dark, width, shortSide, fontScale }) {
     colors,
     scale,
     wide,
-    largeText: fontScale >= 1.4,
-    columns: wide ? 2 : 1,
+    fontScale,
+    largeText,
+    columns: wide && !largeText ? 2 : 1,
     contentWidth,
     gutter,
     gap: scale(10),

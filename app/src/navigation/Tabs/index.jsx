@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../../components";
 import { TabFrame } from "../../components/molecules/Screen/TabFrame";
@@ -33,7 +33,8 @@ const sceneLayout = ({ children }) => <Scene>{children}</Scene>;
 
 export default function Tabs() {
   const styles = useStyles();
-  const { colors, scale } = useTheme();
+  const { colors, contentWidth, scale } = useTheme();
+  const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
@@ -43,7 +44,7 @@ export default function Tabs() {
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.label,
     tabBarIconStyle: styles.icon,
-    tabBarStyle: { height: scale(58) + bottom },
+    tabBarStyle: { height: scale(58) + bottom, paddingHorizontal: (width - contentWidth) / 2 },
   };
 
   return (

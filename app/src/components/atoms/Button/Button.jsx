@@ -40,6 +40,8 @@ export default function Button({
         mode="contained"
         compact={variant === "text"}
         accessibilityLabel={label}
+        // Paper keeps a label to one line, so past this size the longer ones would be cut.
+        maxFontSizeMultiplier={1.6}
         icon={icon || loading ? drawIcon : undefined}
         disabled={disabled || loading}
         textColor={tint}

@@ -1,7 +1,7 @@
 import { defineStyles } from "../../../theme";
 
 export default defineStyles(({ colors, scale, target }) => ({
-  target: { justifyContent: "center", borderRadius: target / 2 },
+  target: { justifyContent: "center", paddingVertical: scale(3), borderRadius: target / 2 },
   drawing: { pointerEvents: "box-only" },
   chip: { borderRadius: 999, borderColor: colors.outline, backgroundColor: colors.card },
   selectedChip: { borderColor: colors.action, backgroundColor: colors.tint },

@@ -31,6 +31,7 @@ export default function Input({ label, hint, error, limit, value, style, ...prop
       </View>
       <TextInput
         mode="outlined"
+        maxFontSizeMultiplier={2}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}

@@ -22,6 +22,7 @@ export default function ConfirmDialog() {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
       animationType={reducedMotion ? "none" : "fade"}
       onRequestClose={() => answer(false)}

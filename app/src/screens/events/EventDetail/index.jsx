@@ -1,5 +1,7 @@
+import { View } from "react-native";
 import { hasEnded, isLive, isTimed } from "../../../../../domain/events";
 import { Banner, Button, IconButton, LoadState, Picture, Screen, SectionCard, Text } from "../../../components";
+import { useTheme } from "../../../theme";
 import { share } from "../../../utils/share";
 import { useRefresh } from "../../../utils/useRefresh";
 import { linkTo } from "../../campus/store";
@@ -40,6 +42,7 @@ function SaveToggle({ event }) {
 export default function EventDetail({ route }) {
   const { id } = route.params;
   const styles = useStyles();
+  const sideBySide = useTheme().columns > 1;
   const clock = useClock();
   const held = useHeldEvent(id);
   const status = useRefresh(() => loadEvent(id), { key: id });
@@ -55,23 +58,27 @@ export default function EventDetail({ route }) {
 
   const published = event.status === "approved";
   const shareEvent = () => share({ title: event.title, url: linkTo(`events/${event.id}`) });
+  const picture = (style) => <Picture path={event.imageUrl} fallbackPath={thumbnailOf(event)} style={style} />;
   return (
     <Screen
       key={id}
       title="Event"
       status={status}
       right={published && <IconButton variant="header" icon="share-outline" label="Share" onPress={shareEvent} />}
-      hero={<Picture path={event.imageUrl} fallbackPath={thumbnailOf(event)} style={styles.picture} />}
+      hero={!sideBySide && picture(styles.picture)}
       footer={published && <SaveToggle event={event} />}
     >
       <Notice event={event} now={clock.now} />
-      <SectionCard>
-        <Text role="heading" aria-level={2} variant="title" selectable>
-          {event.title}
-        </Text>
-        <EventPills event={event} live={isTimed(event) && isLive(event, clock.now)} />
-        <Facts event={event} clock={clock} />
-      </SectionCard>
+      <View style={styles.opening}>
+        {sideBySide && picture(styles.sidePicture)}
+        <SectionCard style={styles.summary}>
+          <Text role="heading" aria-level={2} variant="title" selectable>
+            {event.title}
+          </Text>
+          <EventPills event={event} live={isTimed(event) && isLive(event, clock.now)} />
+          <Facts event={event} clock={clock} />
+        </SectionCard>
+      </View>
       <Links event={event} now={clock.now} />
       {event.description ? <Description text={event.description} /> : null}
       <OtherDates event={event} clock={clock} />

@@ -5,7 +5,11 @@ import { Group, Row, SectionTitle, Text } from "../../../components";
 import EventCard from "../EventCard";
 import CardGrid from "../EventCard/CardGrid";
 
-function AgendaRow({ row: { kind, date, count, entries, open }, clock: { now, today, timeZone }, onToggleFold }) {
+function AgendaRow({
+  row: { kind, date, count, columns, entries, open },
+  clock: { now, today, timeZone },
+  onToggleFold,
+}) {
   if (kind === "heading") {
     return <SectionTitle title={formatLongDay(date, today)} note={`${count} ${count === 1 ? "event" : "events"}`} />;
   }
@@ -30,7 +34,7 @@ function AgendaRow({ row: { kind, date, count, entries, open }, clock: { now, to
     );
   }
   return (
-    <CardGrid>
+    <CardGrid columns={columns}>
       {entries.map(({ event, timed, laterDates }, column) => (
         <EventCard
           key={column}

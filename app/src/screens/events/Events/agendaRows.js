@@ -3,7 +3,7 @@ import { foldDay } from "../../../../../domain/eventAgenda";
 function cardRows(date, entries, columns) {
   const rows = [];
   for (let at = 0; at < entries.length; at += columns) {
-    rows.push({ kind: "cards", date, entries: entries.slice(at, at + columns) });
+    rows.push({ kind: "cards", date, columns, entries: entries.slice(at, at + columns) });
   }
   return rows;
 }

@@ -1,9 +1,11 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button, Chip, ChipRow, EmptyState, Group, List, Row, Screen } from "../../../components";
 import { requireAccount } from "../../../session";
+import { useTheme } from "../../../theme";
 import { navigate } from "../../../utils/navigation";
+import { useReducedMotion } from "../../../utils/useReducedMotion";
 import { useRefresh } from "../../../utils/useRefresh";
 import { clearFilters, hasFilters, showAllFreeFood, togglePick } from "../state/filters";
 import { openSubmission, refreshEvents } from "../store";
@@ -13,6 +15,9 @@ import EventCalendar from "./EventCalendar";
 import FilterBar, { QuickPicks } from "./FilterBar";
 import useStyles from "./styles";
 import { useAgenda } from "./useAgenda";
+
+// Enough of the chosen day to show its heading and the top of its first event.
+const DAY_PEEK = 100;
 
 const openSaved = () => requireAccount(() => navigate("SavedEvents"), "Sign in to see your saved events.");
 
@@ -38,7 +43,9 @@ export default function Events() {
   const styles = useStyles();
   const clock = useClock();
   const status = useRefresh(refreshEvents);
+  const { columns } = useTheme();
   const list = useRef(null);
+  const heights = useRef({ list: 0, header: 0 });
   const [view, setView] = useState("list");
   const [chosenDate, setChosenDate] = useState(clock.today);
   const date = view === "calendar" ? (chosenDate > clock.today ? chosenDate : clock.today) : undefined;
@@ -59,10 +66,20 @@ export default function Events() {
     [clock, toggleFold],
   );
 
+  function chooseDate(chosen) {
+    setChosenDate(chosen);
+    // On a small phone the month fills the screen, and a tap would seem to do nothing.
+    const offset = heights.current.header + DAY_PEEK - heights.current.list;
+    if (offset > 0) list.current.scrollToOffset({ offset, animated: !useReducedMotion.getState() });
+  }
+
+  const calendar = date && <EventCalendar entries={matching} today={clock.today} value={date} onChange={chooseDate} />;
+  const sideBySide = Boolean(date) && columns > 1;
+
   const header = (
-    <View style={styles.header}>
+    <View style={styles.header} onLayout={({ nativeEvent }) => (heights.current.header = nativeEvent.layout.height)}>
       {date ? (
-        <EventCalendar entries={matching} today={clock.today} value={date} onChange={setChosenDate} />
+        !sideBySide && calendar
       ) : (
         <ChipRow label="Quick picks" style={styles.picks}>
           <QuickPicks />
@@ -89,18 +106,27 @@ export default function Events() {
       toolbar={<FilterBar view={view} onViewChange={changeView} />}
       footer={<Button icon="add" label="Submit an event" onPress={openSubmission} />}
     >
-      <List
-        ref={list}
-        status={loaded ? { ...status, loading: false, error: null } : status}
-        data={rows}
-        renderItem={renderRow}
-        ListHeaderComponent={header}
-        empty={<NothingListed filtered={hasFilters(filters)} oneDay={Boolean(date)} />}
-        initialNumToRender={7}
-        maxToRenderPerBatch={4}
-        updateCellsBatchingPeriod={16}
-        windowSize={7}
-      />
+      <View style={[styles.pane, sideBySide && styles.sideBySide]}>
+        {sideBySide && (
+          <ScrollView style={styles.pane} contentContainerStyle={styles.month}>
+            {calendar}
+          </ScrollView>
+        )}
+        <View style={styles.pane} onLayout={({ nativeEvent }) => (heights.current.list = nativeEvent.layout.height)}>
+          <List
+            ref={list}
+            status={loaded ? { ...status, loading: false, error: null } : status}
+            data={rows}
+            renderItem={renderRow}
+            ListHeaderComponent={header}
+            empty={<NothingListed filtered={hasFilters(filters)} oneDay={Boolean(date)} />}
+            initialNumToRender={7}
+            maxToRenderPerBatch={4}
+            updateCellsBatchingPeriod={16}
+            windowSize={7}
+          />
+        </View>
+      </View>
     </Screen>
   );
 }

@@ -9,7 +9,9 @@ import { applyFilters } from "./applyFilters";
 
 /** The rows to list under the present filters: for all days, or for the one `date` chosen on the calendar. */
 export function useAgenda(clock, date) {
-  const { columns } = useTheme();
+  const theme = useTheme();
+  // Of two columns, the calendar takes one.
+  const columns = date ? 1 : theme.columns;
   const entries = useEntries();
   // A chip or a letter is drawn first, and the list follows.
   const filters = useDeferredValue(useFilters());

@@ -1,11 +1,12 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ card, colors, scale }) => ({
+export default defineStyles(({ card, colors, fontScale, scale }) => ({
   field: { gap: scale(6) },
   openers: { flexDirection: "row", flexWrap: "wrap", gap: scale(8) },
   opener: {
     flexGrow: 1,
-    flexBasis: scale(130),
+    flexShrink: 1,
+    flexBasis: scale(130) * fontScale,
     justifyContent: "center",
     padding: scale(12),
     borderWidth: 1,
