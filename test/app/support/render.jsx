@@ -18,6 +18,8 @@ export { refusal, UNREACHABLE } from "./fakeServer";
 
 export const TOKEN = "token-for-tests";
 
+let app = null;
+
 /**
  * Launches the whole app from a deep link, such as "events/ID", as a guest or as `user`.
  * @returns The fake server, which gives `answers`
@@ -26,7 +28,7 @@ export async function renderApp(path = "", { user, answers } = {}) {
   const server = fakeServer({ "GET /campus": CAMPUS, "GET /me": user, ...answers });
   if (user) await writeVault(JSON.stringify({ token: TOKEN, user }));
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path.includes("://") ? path : `belltower://${path}`);
-  render(<App />);
+  app = render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   // The tab view sets state a moment after it mounts.
   await act(() => sleep(50));
@@ -39,7 +41,15 @@ export function setOnline(online) {
   return act(async () => listener({ isConnected: online, isInternetReachable: online }));
 }
 
+/** Text outside a Text, such as the 0 of `count && <Badge />`, is an error on a phone and nowhere else. */
+function strayText(node) {
+  if (typeof node === "string") return [node];
+  return node?.children && node.type !== "Text" ? node.children.flatMap(strayText) : [];
+}
+
 afterEach(async () => {
+  const stray = [app?.toJSON()].flat().flatMap(strayText);
+  app = null;
   cleanup();
   await endSession();
   await clearSavedData();
@@ -47,4 +57,5 @@ afterEach(async () => {
   useQuestion.setState(null);
   useOnline.setState(true);
   jest.clearAllMocks();
+  expect(stray).toEqual([]);
 });
