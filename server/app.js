@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import express from "express";
 import { createAdmit } from "./access/admit.js";
 import { accessJobs } from "./access/jobs.js";
@@ -17,6 +16,7 @@ import { eventJobs } from "./events/jobs.js";
 import { eventPreviews } from "./events/previews.js";
 import { eventRoutes } from "./events/routes.js";
 import { appLinks } from "./http/appLinks.js";
+import { createServer } from "./http/createServer.js";
 import { everyRequest } from "./http/everyRequest.js";
 import { answerFailures } from "./http/failures.js";
 import { healthRoutes } from "./http/health.js";
@@ -95,7 +95,7 @@ export async function startServer({ settings, host, log }) {
     };
     await seedLinks(db, settings.links);
 
-    const server = createServer({ requestTimeout: 120_000, keepAliveTimeout: 65_000 }, createApp(context));
+    const server = createServer(createApp(context));
     const chat = await attachChat(server, context);
     await once(server.listen({ port: host.port, host: host.address, backlog: 4096 }), "listening");
 

@@ -1,8 +1,8 @@
 import { CLOSED_NOTICES } from "../../domain/chat.js";
 import { isUniqueViolation } from "../db/errors.js";
+import { createGroupCommit } from "../db/groupCommit.js";
 import { banned, conflict, notFound, Refusal } from "../http/refusals.js";
-import { createGroupCommit } from "./groupCommit.js";
-import { findSentMessage } from "./queries/messages.js";
+import { findSentMessage, insertMessages } from "./queries/messages.js";
 import { findListingToAskAbout, findThread, findThreadAsBuyer, insertThread } from "./queries/threads.js";
 
 const refuseAsClosed = (reason) =>
@@ -28,7 +28,8 @@ export async function openThread(db, buyer, listingId) {
  * the stored message instead, even if it would be refused by now: the sender must not be told that it failed.
  */
 export function createSendMessage(db) {
-  const insert = createGroupCommit(db);
+  // PostgreSQL flushes commits that NOTIFY one at a time, which would allow only a few hundred a second.
+  const insert = createGroupCommit((drafts) => insertMessages(db, drafts));
 
   async function store(sender, draft) {
     if (sender.banned) throw banned();

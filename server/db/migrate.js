@@ -1,16 +1,15 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { basename } from "node:path";
 import { fileURLToPath } from "node:url";
-import { PG_MIGRATE_LOCK_ID, runner } from "node-pg-migrate";
 import sql, { raw } from "sql-template-tag";
 
 const FOLDER = fileURLToPath(new URL("migrations", import.meta.url));
+const KNOWN = readdirSync(FOLDER).map((file) => basename(file, ".sql"));
 
 export const MIGRATIONS_TABLE = "migrations";
 
 export function refuseIfNewer(what, migrations) {
-  const known = readdirSync(FOLDER).map((file) => basename(file, ".sql"));
-  const unknown = migrations.find((name) => !known.includes(name));
+  const unknown = migrations.find((name) => !KNOWN.includes(name));
   if (!unknown) return;
   throw new Error(`${what} is from a newer release of Belltower (it has migration ${unknown}). Install that release.`);
 }
@@ -22,7 +21,7 @@ export async function listAppliedMigrations(db) {
 }
 
 /** Of several processes that start together, the rest wait here for the first. */
-export const lockSchema = (tx) => tx.run(sql`SELECT pg_advisory_xact_lock(${PG_MIGRATE_LOCK_ID})`);
+export const lockSchema = (tx) => tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('belltower schema'))`);
 
 // The runner must not commit by itself, since a restore migrates as one part of a larger transaction.
 const withoutOwnTransaction = (file) => ({
@@ -39,7 +38,11 @@ const withoutOwnTransaction = (file) => ({
 /** Applies the migrations that are missing, or the first `count` of them. */
 export async function migrate(tx, count) {
   await lockSchema(tx);
-  refuseIfNewer("The database", await listAppliedMigrations(tx));
+  const applied = await listAppliedMigrations(tx);
+  refuseIfNewer("The database", applied);
+  if (applied.length === KNOWN.length) return;
+
+  const { runner } = await import("node-pg-migrate");
   await runner({
     dbClient: tx.client,
     dir: FOLDER,

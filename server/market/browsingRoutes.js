@@ -13,7 +13,7 @@ const gridQuery = z.object({
   free: z.stringbool({ error: "free is true or false." }).optional(),
   sellerId: id.optional(),
   sort: z
-    .enum([...LISTING_SORTS, ""], { error: `sort takes ${LISTING_SORTS.join(", ")}.` })
+    .enum(LISTING_SORTS, { error: `sort takes ${LISTING_SORTS.join(", ")}.` })
     .optional()
     .describe("newest by default."),
   ...pageQuery([z.boolean(), z.int().min(0).max(MAX_PRICE_CENTS), instant, id], { defaultLimit: 30 }),
