@@ -7,6 +7,7 @@ import { connectPostgres } from "./postgres.js";
 export { default as sql, empty, join, raw } from "sql-template-tag";
 
 const DEADLOCK_RETRIES = 3;
+const ANSWER_TIMEOUT_MS = 60_000;
 const CHANGE_NOTICE = "table changed";
 
 async function connect({ databaseUrl, dataDir }, options) {
@@ -14,6 +15,17 @@ async function connect({ databaseUrl, dataDir }, options) {
   const { connectEmbedded } = await import("./embedded.js");
   return connectEmbedded(dataDir, options);
 }
+
+// pg's own promise and time-out keep each result in memory until a full garbage collection. A callback does not.
+const ask = (client, query) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new DatabaseUnavailable(new Error("it does not answer"))), ANSWER_TIMEOUT_MS);
+    client.query(query, (error, result) => {
+      clearTimeout(timer);
+      if (error) reject(isConnectionLoss(error) ? new DatabaseUnavailable(error) : error);
+      else resolve(result);
+    });
+  });
 
 const queryMethods = (send) => ({
   rows: async (statement) => (await send(statement)).rows,
@@ -52,10 +64,7 @@ export async function openDatabase(host, { exclusive = false, asItIs = false } =
     }
   }
 
-  const send = (client, { text, values }) =>
-    client.query({ text, values, name: engine.statementName(text) }).catch((error) => {
-      throw isConnectionLoss(error) ? new DatabaseUnavailable(error) : error;
-    });
+  const send = (client, { text, values }) => ask(client, { text, values, name: engine.statementName(text) });
 
   async function transact(client, work, retries) {
     await send(client, { text: "BEGIN" });

@@ -7,7 +7,7 @@ const MAX_PREPARED_STATEMENTS = 500;
 const RECONNECT_MS = 500;
 
 async function listen(options, channel, onMessage) {
-  const client = new pg.Client(options);
+  const client = new pg.Client({ ...options, query_timeout: options.connectionTimeoutMillis });
   client.on("error", () => client.end());
   client.on("notification", ({ payload }) => onMessage(payload));
   await client.connect();
@@ -32,7 +32,6 @@ export function connectPostgres(connectionString) {
     connectionString,
     application_name: "belltower",
     connectionTimeoutMillis: 5000,
-    query_timeout: 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };

@@ -1,4 +1,3 @@
-import { createTransport } from "nodemailer";
 import { isLoopback } from "../settings/host.js";
 
 // Nodemailer reads a URL's options from its query. The TLS ones are set last, so that SMTP_URL cannot weaken them.
@@ -23,10 +22,11 @@ export function createMail({ smtpUrl }, { mailFrom }) {
     const refuse = () => Promise.reject(new Error("SMTP_URL is not set, so no mail can be sent."));
     return { send: refuse, verify: refuse };
   }
-  const transport = createTransport(connectionUrl(smtpUrl), { from: mailFrom });
+  const transport = async () =>
+    (await import("nodemailer")).createTransport(connectionUrl(smtpUrl), { from: mailFrom });
   return {
     // As an object the recipient is never read as a list of addresses.
-    send: ({ to, ...message }) => transport.sendMail({ ...message, to: { address: to } }),
-    verify: () => transport.verify(),
+    send: async ({ to, ...message }) => (await transport()).sendMail({ ...message, to: { address: to } }),
+    verify: async () => (await transport()).verify(),
   };
 }
