@@ -16,11 +16,13 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
-// The real sheet, from the entry that Metro takes. Its scroll view needs a native one.
-jest.mock("@gorhom/bottom-sheet", () => ({
-  ...jest.requireActual("@gorhom/bottom-sheet/src"),
-  BottomSheetScrollView: jest.requireActual("react-native").ScrollView,
-}));
+jest.mock("@gorhom/bottom-sheet", () => {
+  const { Platform, ScrollView } = jest.requireActual("react-native");
+  // On Android the real sheet is transparent until it has been laid out, which nothing here is.
+  if (Platform.OS === "android") return jest.requireActual("@gorhom/bottom-sheet/mock");
+  // The entry that Metro takes. Only its scroll view needs a native side.
+  return { ...jest.requireActual("@gorhom/bottom-sheet/src"), BottomSheetScrollView: ScrollView };
+});
 
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
