@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Controller } from "react-hook-form";
 import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
 import { EVENT_LIMITS } from "../../../../../domain/events";
@@ -30,7 +30,8 @@ export default function SubmissionForm({ earlier }) {
   const navigation = useNavigation();
   const clock = useClock();
   const [defaultValues] = useState(() => startingValues(earlier, clock));
-  const [uploading, setUploading] = useState(false);
+  const [waitingFor, setWaitingFor] = useState(null);
+  const followPhoto = useCallback((busy, reason) => setWaitingFor(busy ? reason : null), []);
 
   const form = useSchemaForm({
     schema: submissionSchema,
@@ -57,11 +58,16 @@ export default function SubmissionForm({ earlier }) {
         tone="danger"
         message={form.formError ?? (Object.keys(errors).length > 0 && "Check the fields marked in red.")}
       />
+      {waitingFor && (
+        <Text centered variant="caption">
+          {waitingFor}
+        </Text>
+      )}
       <Button
         icon="paper-plane-outline"
         label="Submit for review"
         loading={form.submitting}
-        disabled={uploading}
+        disabled={Boolean(waitingFor)}
         onPress={form.submit}
       />
     </>
@@ -116,7 +122,7 @@ export default function SubmissionForm({ earlier }) {
               hint="Without one, your event gets a picture that suits it."
               value={value ? [value] : []}
               onChange={([key = null]) => onChange(key)}
-              onBusyChange={setUploading}
+              onBusyChange={followPhoto}
               error={error}
             />
           )}
