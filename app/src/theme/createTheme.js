@@ -33,6 +33,7 @@ export function createTheme({ dark, width, shortSide, fontScale }) {
     colors,
     scale,
     wide,
+    sideways: wide && shortSide < TABLET_FROM,
     fontScale,
     largeText,
     columns: wide && !largeText ? 2 : 1,

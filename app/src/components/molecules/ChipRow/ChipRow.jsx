@@ -5,13 +5,14 @@ import useStyles from "./styles";
 /**
  * Chips in a line that scrolls out to the screen's edges.
  * @param {string} label - Names the group for screen readers
- * @param {boolean} wrap - Several lines instead, for forms and sheets. Wide screens always wrap, for want of a swipe
+ * @param {boolean} wrap - Several lines instead, for forms and sheets. Wide screens wrap too, for want of a swipe, but
+ *   a phone on its side lacks the height
  */
 export default function ChipRow({ label, wrap, style, children }) {
   const styles = useStyles();
-  const { wide } = useTheme();
+  const { wide, sideways } = useTheme();
   const group = { role: "group", "aria-label": label };
-  if (wrap || wide)
+  if (wrap || (wide && !sideways))
     return (
       <View {...group} style={[styles.wrapped, style]}>
         {children}
