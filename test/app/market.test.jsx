@@ -40,7 +40,7 @@ test("a listing opens from the grid without the server, swipes, and goes to the 
 test("a blocked seller's listings leave the grid before the server is asked again", async () => {
   await renderApp("marketplace", { user: STUDENT, answers: { "GET /listings": list(LAMP) } });
   await screen.findByText("Desk lamp");
-  act(() => useModeration.setState({ blockedIds: ["ada"] }));
+  await act(async () => useModeration.setState({ blockedIds: ["ada"] }));
   expect(screen.queryByText("Desk lamp")).toBeNull();
 });
 

@@ -11,7 +11,7 @@ export default function Identity({ user }) {
         <Avatar name={user?.displayName} size={60} />
         <View style={styles.words}>
           <Text variant="title">{user?.displayName ?? "You’re browsing as a guest"}</Text>
-          <Text variant="caption" numberOfLines={user ? 1 : undefined} ellipsizeMode="middle">
+          <Text variant="caption">
             {user?.email ?? "Sign in with your campus email to save events, sell things and message sellers."}
           </Text>
           {user?.role === "moderator" && <Pill icon="shield-checkmark" label="Moderator" style={styles.role} />}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { thumbnailPath } from "../../../../../domain/photos";
 import { formatAge } from "../../../../../domain/time";
 import { AccentCard, Avatar, Badge, Picture, Pill, Text } from "../../../components";
+import { useTheme } from "../../../theme";
 import { navigate } from "../../../utils/navigation";
 import { useTimeZone } from "../../campus/store";
 import { listingMarkOf, subjectOf } from "../labels";
@@ -17,6 +18,7 @@ function previewOf({ lastMessage }, userId, unsent) {
 
 export default memo(function ThreadCard({ thread, userId, now }) {
   const styles = useStyles();
+  const lines = useTheme().largeText ? 2 : 1;
   const { id, otherUser, listing, unreadCount } = thread;
   const unsent = useChat(({ outbox, sending }) =>
     outbox.find(({ threadId, clientId }) => threadId === id && !sending.includes(clientId)),
@@ -37,8 +39,8 @@ export default memo(function ThreadCard({ thread, userId, now }) {
 
   return (
     <AccentCard label={spoken.filter(Boolean).join(", ")} leading={picture} onPress={() => navigate("Thread", { id })}>
-      <View style={styles.line}>
-        <Text variant="heading" numberOfLines={1} style={styles.fill}>
+      <View style={styles.heading}>
+        <Text variant="heading" numberOfLines={lines} style={styles.name}>
           {otherUser.displayName}
         </Text>
         <Text variant="caption" color={unreadCount ? "action" : "secondary"}>
@@ -46,13 +48,13 @@ export default memo(function ThreadCard({ thread, userId, now }) {
         </Text>
       </View>
       <View style={styles.line}>
-        <Text variant="caption" numberOfLines={1} style={styles.subject}>
+        <Text variant="caption" numberOfLines={lines} style={styles.subject}>
           {subjectOf(thread)}
         </Text>
         {mark && <Pill tone="warning" label={mark} />}
       </View>
       <View style={styles.line}>
-        <Text numberOfLines={1} style={[styles.preview, unreadCount > 0 && styles.unread, unsent && styles.unsent]}>
+        <Text numberOfLines={lines} style={[styles.preview, unreadCount > 0 && styles.unread, unsent && styles.unsent]}>
           {preview}
         </Text>
         <Badge count={unreadCount} />
