@@ -1,5 +1,6 @@
 import { forgetAllowances } from "../access/rateLimits.js";
 import { hashSecret } from "../access/secrets.js";
+import { lockThreadsOf } from "../chat/queries/threads.js";
 import { hasOpenReportsAgainst, holdCases, resumeCases } from "../moderation/departures.js";
 import { awaitTurnToDecide } from "../moderation/queries/decisions.js";
 import { deleteSignInCodes } from "./codeQueries.js";
@@ -31,6 +32,7 @@ export const deleteAccount = (db, userId) =>
   db.transaction(async (tx) => {
     // These locks keep a ban or a report from arriving between the check and the deletion.
     await awaitTurnToDecide(tx);
+    await lockThreadsOf(tx, userId);
     const user = await lockUser(tx, userId);
     if (!user) return;
     if (user.banned || (await hasOpenReportsAgainst(tx, userId))) {

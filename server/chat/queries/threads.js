@@ -56,5 +56,9 @@ export const insertThread = (db, buyer, listing) =>
     INSERT INTO threads (listing_id, buyer_id, seller_id) VALUES (${listing.id}, ${buyer.id}, ${listing.sellerId})
     ON CONFLICT DO NOTHING`);
 
+/** A message locks its thread before its people, so whatever deletes a person must too, or they would deadlock. */
+export const lockThreadsOf = (tx, userId) =>
+  tx.run(sql`SELECT FROM threads WHERE ${userId} IN (buyer_id, seller_id) ORDER BY id FOR UPDATE`);
+
 export const deleteDesertedThreads = (db) =>
   db.run(sql`DELETE FROM threads WHERE buyer_id IS NULL AND seller_id IS NULL`);

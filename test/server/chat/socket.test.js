@@ -5,8 +5,16 @@ import { CLOSE_CODES, FRAME_MAX_BYTES } from "../../../domain/chat.js";
 import { createSession } from "../../../server/access/sessions.js";
 import { createSendMessage } from "../../../server/chat/conversations.js";
 import { SOCKETS_PER_PERSON } from "../../../server/chat/switchboard.js";
+import { isMissingReference } from "../../../server/db/errors.js";
 import { sql } from "../../../server/db/index.js";
-import { block, connectAs, messagesHeardBy, startLiveConversation, storedBodies } from "../../support/chat.js";
+import {
+  block,
+  connectAs,
+  messagesHeardBy,
+  startConversation,
+  startLiveConversation,
+  storedBodies,
+} from "../../support/chat.js";
 import { accepted, reportAndDecide, undo } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
@@ -186,4 +194,16 @@ test("a client that watches its threads hears of whatever changes one, and other
   await announces(() => seller.delete(`/listings/${listing.id}`));
   await announces(() => seller.delete("/me"));
   assert.deepEqual(buying.frames, [{ type: "ready" }]);
+});
+
+test("messages that race the other person's deletion are stored or refused, and never fail", async () => {
+  const sendMessage = createSendMessage(server.db);
+  for (let round = 0; round < 10; round += 1) {
+    const { buyer, seller, thread } = await startConversation(server);
+    const sender = await server.context.identify(buyer.token);
+    const deletion = seller.delete("/me");
+    const keepWriting = () => sendMessage(sender, { threadId: thread.id, body: "Hello?" }).then(keepWriting);
+    await assert.rejects(keepWriting(), (error) => error.code === "thread_closed" || isMissingReference(error));
+    assert.equal((await deletion).status, 204);
+  }
 });
