@@ -22,7 +22,8 @@ export default function ListingDetail({ navigation, route }) {
 
   const { id, title, sellerId, sellerName } = listing;
   const hidden = listing.status === "hidden";
-  const [Footer, Options] = sellerId === user?.id ? [SellerFooter, SellerOptions] : [BuyerFooter, BuyerOptions];
+  const own = sellerId === user?.id;
+  const [Footer, Options] = own ? [SellerFooter, SellerOptions] : [BuyerFooter, BuyerOptions];
   const gallery = <Gallery key={listing.photoKeys.join()} title={title} photoKeys={listing.photoKeys} />;
   const shareListing = () =>
     share({ title: `${title} · ${formatPrice(listing.priceCents)}`, url: linkTo(`marketplace/${id}`) });
@@ -51,7 +52,7 @@ export default function ListingDetail({ navigation, route }) {
           <Row
             leading={<Avatar name={sellerName} />}
             title={sellerName}
-            subtitle="See all their listings"
+            subtitle={own ? "See and share your page" : "See all their listings"}
             onPress={() => navigation.navigate("Seller", { id: sellerId })}
           />
         </Group>
