@@ -55,7 +55,10 @@ test("a save is felt, taken back when refused, and blocked offline", async () =>
 
 test("the form takes a date and a time, and leads to My submissions", async () => {
   const pending = { ...CONCERT, status: "pending" };
-  const server = await open("events/new", { "POST /events": pending, "GET /me/submissions": listOf(pending) });
+  const server = await open("events/new", {
+    "POST /events": ({ body }) => ({ ...pending, ...body }),
+    "GET /me/submissions": listOf(pending),
+  });
   fireEvent.changeText(await screen.findByLabelText("Title"), "Open mic");
   await press("Greek Life");
   await press(/^Start date/);

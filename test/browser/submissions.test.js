@@ -101,3 +101,19 @@ test("a student's event has no original source, and blocking its submitter takes
   await button(page.getByRole("dialog"), "Block").click();
   await page.getByText("No upcoming events").waitFor();
 });
+
+test("an edit made after a lost answer is not dropped in silence", async (t) => {
+  const page = await open(t, "/app/events/new", { as: await server.signUp("Ada") });
+  const title = page.getByRole("textbox", { name: "Title" });
+  await page.route(`${server.url}/events`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await title.fill("Chess nihgt");
+  await button(page, "Clubs").click();
+  await button(page, "Submit for review").click();
+  await page.getByRole("alert").getByText("You’re offline").waitFor();
+
+  await title.fill("Chess night");
+  await button(page, "Submit for review").click();
+  await page.getByText("Your earlier try did arrive").waitFor();
+  await button(page, "Submit for review").click();
+  await page.getByTestId("submission").getByText("Chess night").waitFor();
+});

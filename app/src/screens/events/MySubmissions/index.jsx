@@ -1,4 +1,4 @@
-import { Button, EmptyState, List, Screen } from "../../../components";
+import { Button, EmptyState, List, Screen, TapGuard } from "../../../components";
 import { useTheme } from "../../../theme";
 import { confirm } from "../../../utils/confirm";
 import { ensureOnline } from "../../../utils/connectivity";
@@ -29,7 +29,11 @@ export default function MySubmissions({ navigation }) {
     <Screen
       title="My submissions"
       scroll={false}
-      footer={<Button icon="add" label="Submit an event" onPress={() => navigation.navigate("SubmitEvent")} />}
+      footer={
+        <TapGuard contents="submit">
+          <Button icon="add" label="Submit an event" onPress={() => navigation.navigate("SubmitEvent")} />
+        </TapGuard>
+      }
     >
       <List
         status={status}

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import { useCallback, useState } from "react";
 import { Controller } from "react-hook-form";
 import { EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
@@ -10,8 +11,11 @@ import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
 import { toast } from "../../../utils/toast";
 import { submitEvent } from "../api";
 import { useClock } from "../useClock";
-import { movedEnd, startingValues, toSubmission } from "./formValues";
+import { isAsSubmitted, movedEnd, startingValues, toSubmission } from "./formValues";
 import MomentField from "./MomentField";
+
+const EARLIER_TRY_ARRIVED =
+  "Your earlier try did arrive, without these changes. Submit again, then withdraw the earlier one.";
 
 /** Binds any control to the form. The child gets `{ value, onChange, error }`. */
 function Bound({ form, name, children }) {
@@ -38,7 +42,10 @@ export default function SubmissionForm({ earlier }) {
     defaultValues,
     toInput: toSubmission,
     async onSubmit(submission) {
-      await submitEvent(submission);
+      if (!isAsSubmitted(await submitEvent(submission), submission)) {
+        form.setValue("clientId", randomUUID());
+        throw new Error(EARLIER_TRY_ARRIVED);
+      }
       toast("Pending review. We’ll email you the decision.");
       navigation.popTo("MySubmissions");
     },

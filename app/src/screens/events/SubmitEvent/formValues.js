@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { hasStarted } from "../../../../../domain/events";
+import { photoPath } from "../../../../../domain/photos";
 import { addDays, campusClock, campusInstant, HOUR, toMillis } from "../../../../../domain/time";
 
 const USUAL_START = "18:00";
@@ -38,3 +39,9 @@ export function toSubmission({ linkUrl, ...values }) {
   const lacksScheme = /^[^:/]+\.[^:/]+(\/|$)/.test(link);
   return { ...values, linkUrl: lacksScheme ? `https://${link}` : link || null };
 }
+
+/** False when the server, knowing the `clientId` from a try whose answer was lost, gave back that earlier version. */
+export const isAsSubmitted = (event, submission) =>
+  [...Object.keys(BLANK), "linkUrl"].every((name) => event[name] === submission[name]) &&
+  ["start", "end"].every((name) => toMillis(event[name]) === toMillis(submission[name])) &&
+  (submission.photoKey ? event.imageUrl === photoPath(submission.photoKey) : !event.imageUrl.startsWith(photoPath("")));
