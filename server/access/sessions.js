@@ -2,7 +2,7 @@ import DataLoader from "dataloader";
 import { sql } from "../db/index.js";
 import { hashSecret, newToken } from "./secrets.js";
 
-export const sessionIsLive = sql`(
+const sessionIsLive = sql`(
   sessions.last_used_at > now() - interval '30 days' AND sessions.created_at > now() - interval '180 days')`;
 
 /** Resolves to the new session's token. Only its hash is stored. */

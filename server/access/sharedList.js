@@ -13,6 +13,6 @@ export function createSharedList(db, tables, authorOf) {
       const guestPage = await load(null);
       return { packed: new PackedJson(guestPage), authors: new Set(guestPage.items.map(authorOf)) };
     });
-    return viewer?.blockedIds.some((id) => authors.has(id)) ? new PackedJson(await load(viewer)) : packed;
+    return viewer?.blockedIds.some((id) => authors.has(id)) ? load(viewer) : packed;
   };
 }

@@ -70,7 +70,9 @@ export async function openDatabase(host, { exclusive = false, asItIs = false } =
     await send(client, { text: "BEGIN" });
     try {
       const result = await work({ ...queryMethods((statement) => send(client, statement)), client });
-      await send(client, { text: "COMMIT" });
+      const { command } = await send(client, { text: "COMMIT" });
+      // After an error that `work` caught, PostgreSQL answers COMMIT by quietly rolling back.
+      if (command !== "COMMIT") throw new Error("A statement failed, so the transaction was rolled back.");
       return result;
     } catch (error) {
       if (error instanceof DatabaseUnavailable) throw error;

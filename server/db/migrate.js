@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { basename } from "node:path";
 import { fileURLToPath } from "node:url";
 import sql, { raw } from "sql-template-tag";
+import { lockName } from "./locks.js";
 
 const FOLDER = fileURLToPath(new URL("migrations", import.meta.url));
 const KNOWN = readdirSync(FOLDER).map((file) => basename(file, ".sql"));
@@ -21,7 +22,7 @@ export async function listAppliedMigrations(db) {
 }
 
 /** Of several processes that start together, the rest wait here for the first. */
-export const lockSchema = (tx) => tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('belltower schema'))`);
+export const lockSchema = (tx) => lockName(tx, "schema");
 
 // The runner must not commit by itself, since a restore migrates as one part of a larger transaction.
 const withoutOwnTransaction = (file) => ({
@@ -41,6 +42,9 @@ export async function migrate(tx, count) {
   const applied = await listAppliedMigrations(tx);
   refuseIfNewer("The database", applied);
   if (applied.length === KNOWN.length) return;
+
+  const { allowed } = await tx.row(sql`SELECT has_schema_privilege('public', 'CREATE') AS allowed`);
+  if (!allowed) throw new Error("The user in DATABASE_URL may not create tables. Make it the database's owner.");
 
   const { runner } = await import("node-pg-migrate");
   await runner({

@@ -11,7 +11,10 @@ async function listen(options, channel, onMessage) {
   client.on("error", () => client.end());
   client.on("notification", ({ payload }) => onMessage(payload));
   await client.connect();
-  await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+  await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`).catch((error) => {
+    client.end();
+    throw error;
+  });
   return client;
 }
 

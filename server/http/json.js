@@ -5,7 +5,7 @@ import { gzip } from "node:zlib";
 const gzipAsync = promisify(gzip);
 const WORTH_COMPRESSING = 1400;
 
-/** An answer that is serialized, hashed and compressed at most once, however often a cache hands it out. */
+/** A public answer. It is serialized, hashed and compressed at most once, however often a cache hands it out. */
 export class PackedJson {
   #etag;
   #gzipped;

@@ -2,7 +2,7 @@ import express from "express";
 import { sendJson } from "./json.js";
 import { notFound, parseInput } from "./refusals.js";
 
-export const MAX_BODY_BYTES = 32 * 1024;
+const MAX_BODY_BYTES = 32 * 1024;
 const readJson = express.json({ limit: MAX_BODY_BYTES });
 
 function parsePath(schema, params) {

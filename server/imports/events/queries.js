@@ -1,9 +1,10 @@
 import { sql } from "../../db/index.js";
+import { lockName } from "../../db/locks.js";
 
 const millis = (column) => sql`(extract(epoch FROM ${column}) * 1000)::bigint`;
 
 /** Imports write one at a time, since each compares its events with the other sources'. */
-export const lockImports = (db) => db.run(sql`SELECT pg_advisory_xact_lock(hashtext('import events'))`);
+export const lockImports = (tx) => lockName(tx, "event imports");
 
 export const listStored = (db, sourceId) =>
   db.rows(sql`

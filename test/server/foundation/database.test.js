@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { DatabaseUnavailable } from "../../../server/db/errors.js";
 import { openDatabase, sql } from "../../../server/db/index.js";
 import { readHost } from "../../../server/settings/host.js";
 import { createTestDatabase, postgresUrl } from "../../support/database.js";
@@ -30,6 +31,28 @@ test("transactions of a server and of a command beside it do not mix", async () 
   const failures = (await Promise.allSettled(attempts)).flatMap(({ reason }) => reason?.message ?? []);
   assert.deepEqual(failures, Array(20).fill("Changed my mind"));
   assert.equal(await countAnnouncements(), before + 20);
+});
+
+test("a transaction that swallows a failed statement is not reported as committed", async () => {
+  const before = await countAnnouncements();
+  const careless = (tx) => announce(tx).then(() => tx.run(sql`SELECT 1 / 0`).catch(() => {}));
+  await assert.rejects(db.transaction(careless), /rolled back/);
+  assert.equal(await countAnnouncements(), before);
+});
+
+test("a transaction whose connection is given up leaves nothing, and takes no later write with it", async () => {
+  const before = await countAnnouncements();
+  for (const target of [db, neighbor]) {
+    let later;
+    const cutOff = target.transaction(async (tx) => {
+      await announce(tx);
+      later = announce(db);
+      throw new DatabaseUnavailable(new Error("it does not answer"));
+    });
+    await assert.rejects(cutOff, DatabaseUnavailable);
+    await later;
+  }
+  assert.equal(await countAnnouncements(), before + 2);
 });
 
 test("a cache drops a load that was under way when a write committed", async () => {
