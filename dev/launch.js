@@ -3,10 +3,10 @@ import { basename, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { buildWeb } from "../scripts/build-web.js";
 import { startServer } from "../server/app.js";
-import { stopOnSignal } from "../server/cli/serve.js";
+import { stopOnSignal } from "../server/cli/signals.js";
 import { sql } from "../server/db/index.js";
 import { importJobs } from "../server/imports/jobs.js";
-import { readHost } from "../server/settings/host.js";
+import { isLoopback, readHost } from "../server/settings/host.js";
 import { parseSettings, readSettings } from "../server/settings/index.js";
 import { startSampleFeeds } from "./campus/feeds.js";
 import { sampleSettings } from "./campus/settings.js";
@@ -27,9 +27,9 @@ function ownCampus(settingsFile) {
 }
 
 async function sampleCampus() {
-  const feeds = await startSampleFeeds({});
+  const feeds = await startSampleFeeds();
   return {
-    settings: parseSettings({ ...sampleSettings(feeds.url), publicUrl: `http://127.0.0.1:${readHost().port}` }),
+    settings: parseSettings(sampleSettings(feeds.url)),
     dataDir: dataDirFor("sample"),
     async fill(context, url) {
       // The sample feeds follow the calendar and have a new port each time, so they are always read afresh.
@@ -40,6 +40,10 @@ async function sampleCampus() {
   };
 }
 
+/** A shell that has a real campus's DATABASE_URL or SMTP_URL must not send sample data and test logins there. */
+export const localHost = ({ PORT, HOST, DATA_DIR }, { dataDir, inbox }) =>
+  readHost({ PORT, HOST, DATA_DIR: DATA_DIR || dataDir, SMTP_URL: inbox.smtpUrl });
+
 /** Serves the sample campus, or the one in `settingsFile`, with a local inbox and the test logins. */
 export async function launch(settingsFile) {
   const { settings, dataDir, fill } = settingsFile ? ownCampus(settingsFile) : await sampleCampus();
@@ -47,11 +51,12 @@ export async function launch(settingsFile) {
   await buildWeb();
 
   const inbox = await startInbox();
-  const host = readHost({ DATA_DIR: dataDir, SMTP_URL: inbox.smtpUrl, ...process.env });
+  const host = localHost(process.env, { dataDir, inbox });
   const server = await startServer({ settings, host, log });
   stopOnSignal(server.close);
 
   const url = `http://127.0.0.1:${server.port}`;
+  if (isLoopback(settings.publicUrl)) settings.publicUrl = url;
   await fill(server.context, url);
   for (const login of logins) await ensureAccount(server.context.db, login);
   server.startJobs();
@@ -60,6 +65,7 @@ export async function launch(settingsFile) {
 Belltower for ${settings.campus.name}
   App and API   ${url}
   Local inbox   ${await startInboxPage(inbox)}
+  DATA_DIR      ${host.dataDir}
 
 Test logins (each gets its code in the local inbox)
 ${logins.map(({ email, role = "student" }) => `  ${email.padEnd(24)}${role}`).join("\n")}

@@ -111,6 +111,7 @@ export async function startServer({ settings, host, log }) {
   } catch (error) {
     await db.close();
     if (error.code === "EADDRINUSE") throw new Error(`Port ${host.port} is in use. Set PORT to a free one.`);
+    if (error.syscall === "listen") throw new Error(`${error.message}. Check HOST and PORT.`);
     throw error;
   }
 }

@@ -11,7 +11,6 @@ export function sampleSettings(feedsUrl) {
       emailDomains: ["example.edu"],
       contactEmail: "belltower@example.edu",
     },
-    publicUrl: "http://127.0.0.1:4000",
     mailFrom: "Belltower <belltower@example.edu>",
     eventSources: [
       { id: "calendar", name: "Larkmoor Events", type: "campus", format: "ics", url: `${feedsUrl}/campus.ics` },

@@ -13,11 +13,16 @@ async function refuseIfInUse(tx) {
 }
 
 async function refuseIfNotEmpty(tx) {
+  const filled = [];
   for (const { name } of await listTables(tx)) {
-    if (await tx.row(sql`SELECT FROM ${named(name)} LIMIT 1`)) {
-      throw new Error("The database already holds data, and was left as it is. Pass --force to replace all of it.");
-    }
+    if (await tx.row(sql`SELECT FROM ${named(name)} LIMIT 1`)) filled.push(name);
   }
+  if (filled.length === 0) return;
+  // A server that was only started leaves rows too, and the operator must be able to tell that from a campus in use.
+  const what = filled.includes("users") ? "accounts included" : "though no accounts";
+  throw new Error(
+    `The database already holds data, ${what}, and was left as it is. Pass --force to replace all of it.`,
+  );
 }
 
 /** Rows go in as they were, in any order and without setting off triggers. Their references are checked at the end. */

@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import { backUp, NOTHING_TO_BACK_UP } from "../backup/backUp.js";
 import { openDatabase } from "../db/index.js";
-import { readHost } from "../settings/host.js";
+import { databaseName, readHost } from "../settings/host.js";
+import { abortOnSignal } from "./signals.js";
 
 async function backUpTo(file, { force }) {
   const host = readHost();
@@ -9,12 +10,10 @@ async function backUpTo(file, { force }) {
   // Not migrated, so that a newly installed release can back up what the old one is still serving.
   const db = await openDatabase(host, { asItIs: true });
 
-  const interruption = new AbortController();
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => interruption.abort());
-  const rowCount = await backUp(db, file, { replace: force, signal: interruption.signal }).finally(db.close);
-  console.log(
-    `Backed up ${rowCount.toLocaleString("en-US")} rows to ${file}. It holds students' data: keep it private.`,
-  );
+  const signal = abortOnSignal("The backup was interrupted.");
+  const rowCount = await backUp(db, file, { replace: force, signal }).finally(db.close);
+  console.log(`Backed up ${rowCount.toLocaleString("en-US")} rows from ${databaseName(host)} to ${file}.`);
+  console.log("It holds students' data: keep it private.");
 }
 
 export default function define(command) {

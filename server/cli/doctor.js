@@ -5,7 +5,7 @@ import { countItems } from "../imports/listing.js";
 import { hasModerator } from "../imports/queries.js";
 import { listSources } from "../imports/sources.js";
 import { createMail } from "../mail/smtp.js";
-import { assertFitForPublic, readHost } from "../settings/host.js";
+import { assertFitForPublic, databaseName, readHost, readHostOf } from "../settings/host.js";
 import { readSettings } from "../settings/index.js";
 
 // A check is `{name, run, advice}`. `run` resolves to `{found, warnings}` or throws, and `advice(error)` says what to do.
@@ -28,20 +28,20 @@ const settingsCheck = (settings, host) => ({
   },
 });
 
-const databaseCheck = (host) => ({
+const databaseCheck = (settings, host) => ({
   name: "Database",
   async run() {
-    const db = await openDatabase(host);
+    const db = await openDatabase(readHostOf(settings));
     const moderated = await hasModerator(db).finally(db.close);
     return {
-      found: host.databaseUrl ? "PostgreSQL is up to date" : `the embedded database in ${host.dataDir} is up to date`,
+      found: `${databaseName(host)} is up to date`,
       warnings: [!moderated && "No moderator has signed in yet. Name one with: belltower moderator add EMAIL"],
     };
   },
   advice: () =>
     host.databaseUrl
       ? "Check that PostgreSQL 15 or later is running, and the host, user, password and database in DATABASE_URL."
-      : "Set DATA_DIR to a folder that this user can write to.",
+      : "Set DATABASE_URL, or for a trial set DATA_DIR to a folder that this user can write to.",
 });
 
 const mailCheck = (settings, host) => ({
@@ -85,7 +85,7 @@ async function doctor(options, command) {
   const host = readHost();
   const checks = [
     settingsCheck(settings, host),
-    databaseCheck(host),
+    databaseCheck(settings, host),
     mailCheck(settings, host),
     ...listSources(settings).map(sourceCheck),
   ];
@@ -100,7 +100,7 @@ async function doctor(options, command) {
       failed.push(name);
     }
   }
-  if (failed.length > 0) throw new Error(`These need mending: ${failed.join(", ")}.`);
+  if (failed.length > 0) throw new Error(`These need fixing: ${failed.join(", ")}.`);
 }
 
 export default function define(command) {

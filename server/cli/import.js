@@ -4,8 +4,9 @@ import { openDatabase } from "../db/index.js";
 import { applySourceSettings, sourceJob } from "../imports/jobs.js";
 import { listSources } from "../imports/sources.js";
 import { runJob } from "../jobs/runJob.js";
-import { readHost } from "../settings/host.js";
+import { readHostOf } from "../settings/host.js";
 import { readSettings } from "../settings/index.js";
+import { abortOnSignal } from "./signals.js";
 
 async function runInTurn(db, job, signal) {
   let outcome = await runJob(db, job, { signal });
@@ -31,17 +32,16 @@ async function importSource(context, source, signal) {
 async function importAll(options, command) {
   const settings = readSettings(command.optsWithGlobals().settings);
   const sources = listSources(settings);
-  const context = { settings, db: await openDatabase(readHost()) };
+  const context = { settings, db: await openDatabase(readHostOf(settings)) };
   // An interrupted run gives up its lease, so that the next one need not wait for it to lapse.
-  const interruption = new AbortController();
-  process.once("SIGINT", () => interruption.abort(new Error("The import was interrupted.")));
+  const signal = abortOnSignal("The import was interrupted.");
 
   const failures = [];
   try {
     await applySourceSettings(context);
     for (const [index, source] of sources.entries()) {
       console.log(`[${index + 1}/${sources.length}] Importing ${source.entry.name}...`);
-      const error = await importSource(context, source, interruption.signal);
+      const error = await importSource(context, source, signal);
       if (error) failures.push(`${source.entry.name}: ${error.message}`);
     }
   } finally {

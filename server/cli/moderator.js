@@ -3,7 +3,7 @@ import { mayJoin } from "../../domain/account.js";
 import { emailSchema } from "../../domain/schemas/account.js";
 import { addModerator, removeModerator } from "../account/moderators.js";
 import { openDatabase } from "../db/index.js";
-import { readHost } from "../settings/host.js";
+import { readHostOf } from "../settings/host.js";
 import { readSettings } from "../settings/index.js";
 
 const ACTIONS = {
@@ -18,13 +18,13 @@ const ACTIONS = {
 };
 
 async function changeRole(action, address, options, command) {
-  const { campus } = readSettings(command.optsWithGlobals().settings);
+  const settings = readSettings(command.optsWithGlobals().settings);
   const email = emailSchema.safeParse({ email: address }).data?.email;
   if (!email) throw new Error(`"${address}" is not a mail address.`);
-  if (action === "add" && !mayJoin(email, campus)) {
+  if (action === "add" && !mayJoin(email, settings.campus)) {
     throw new Error(`${email} cannot sign in here. Add it to campus.allowedEmails in the settings first.`);
   }
-  const db = await openDatabase(readHost());
+  const db = await openDatabase(readHostOf(settings));
   console.log(await ACTIONS[action](db, email).finally(db.close));
 }
 

@@ -2,7 +2,7 @@ import { checkBackupFile } from "../backup/file.js";
 import { restore } from "../backup/restore.js";
 import { openDatabase } from "../db/index.js";
 import { refuseIfNewer } from "../db/migrate.js";
-import { readHost } from "../settings/host.js";
+import { databaseName, readHost } from "../settings/host.js";
 
 async function restoreFrom(file, { force }) {
   const host = readHost();
@@ -11,8 +11,7 @@ async function restoreFrom(file, { force }) {
 
   const db = await openDatabase(host, { exclusive: true, asItIs: true });
   const { rowCount, leftOut } = await restore(db, file, { header, replace: force }).finally(db.close);
-  const place = host.databaseUrl ? "PostgreSQL" : `the embedded database in ${host.dataDir}`;
-  console.log(`Restored ${rowCount.toLocaleString("en-US")} rows, as of ${header.madeAt}, to ${place}.`);
+  console.log(`Restored ${rowCount.toLocaleString("en-US")} rows, as of ${header.madeAt}, to ${databaseName(host)}.`);
   if (leftOut.length > 0) console.error(`Left out, since no migration makes them: ${leftOut.join(", ")}.`);
 }
 

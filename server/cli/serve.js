@@ -3,6 +3,7 @@ import pino from "pino";
 import { startServer } from "../app.js";
 import { assertFitForPublic, readHost } from "../settings/host.js";
 import { readSettings } from "../settings/index.js";
+import { stopOnSignal } from "./signals.js";
 
 // Lines are written in batches, since a write for each request would cost a fifth of the server's speed.
 const createLog = (level) =>
@@ -20,12 +21,6 @@ async function serve(options, command) {
   const name = isIPv6(host.address) ? `[${host.address}]` : host.address;
   console.log(`Belltower for ${settings.campus.name} is listening on http://${name}:${server.port}`);
   if (!host.smtpUrl) console.log("SMTP_URL is not set, so guests can browse but nobody can sign in.");
-}
-
-export function stopOnSignal(close) {
-  let closing;
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.on(signal, () => (closing ??= close().then(() => process.exit())));
 }
 
 export default function define(command) {

@@ -3,6 +3,9 @@ import { parseOrExplain } from "./explain.js";
 
 const portError = "Use a port number from 0 to 65535.";
 
+const proxy = z.union([z.enum(["loopback", "linklocal", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const listsProxies = (text) => text.split(",").every((entry) => proxy.safeParse(entry.trim()).success);
+
 const environmentSchema = z.object({
   PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(4000),
   HOST: z.string().default("127.0.0.1"),
@@ -14,7 +17,7 @@ const environmentSchema = z.object({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./, error: "Use an address such as smtp://user:password@host:587." })
     .optional(),
-  TRUST_PROXY: z.string().default("loopback"),
+  TRUST_PROXY: z.string().refine(listsProxies, "Use addresses or subnets such as 10.0.0.0/8.").default("loopback"),
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).default("info"),
 });
 
@@ -33,6 +36,8 @@ export function readHost(environment = process.env) {
   };
 }
 
+export const databaseName = (host) => (host.databaseUrl ? "PostgreSQL" : `the embedded database in ${host.dataDir}`);
+
 export const isLoopback = (url) => /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname);
 
 /** A campus that real students reach must not lose data in a power cut, or be unable to send sign-in codes. */
@@ -43,4 +48,10 @@ export function assertFitForPublic(settings, host) {
     `publicUrl ${settings.publicUrl} is not local, so set ${missing.join(" and ")}. ` +
       "A real campus needs PostgreSQL and a mail server; the embedded database is for trials.",
   );
+}
+
+/** Run without the server's environment, a command would change a database that nothing serves, and report success. */
+export function readHostOf(settings) {
+  if (isLoopback(settings.publicUrl) || process.env.DATABASE_URL || process.env.DATA_DIR) return readHost();
+  throw new Error(`publicUrl ${settings.publicUrl} is not local, so set DATABASE_URL as for serve.`);
 }

@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
-import { writeFileSync } from "node:fs";
+import { readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { localHost } from "../../dev/launch.js";
 import { assertFitForPublic, readHost } from "../../server/settings/host.js";
 import { parseSettings, readSettings } from "../../server/settings/index.js";
 import { testSettings } from "../support/campus.js";
-import { runCommand, scratchFolder } from "../support/command.js";
+import { runCommand, scratchFolder, writeSettingsFile } from "../support/command.js";
 
 const parse = (settings) => parseSettings(testSettings(settings));
 
@@ -59,11 +60,30 @@ test("a public address needs PostgreSQL and a mail server", () => {
   assert.doesNotThrow(() => assertFitForPublic(parse(), readHost({})));
 });
 
+test("a command for a public campus does not fall back on an embedded database that nothing serves", async () => {
+  const cwd = scratchFolder();
+  writeSettingsFile({ publicUrl: "https://belltower.invalid" }, cwd);
+  for (const args of [["moderator", "add", "morgan@example.edu"], ["import"], ["doctor"]]) {
+    const { code, stdout, stderr } = await runCommand(args, { cwd });
+    assert.equal(code, 1);
+    assert.match(stdout + stderr, /set DATABASE_URL as for serve/);
+  }
+  assert.deepEqual(readdirSync(cwd), ["belltower.json"]);
+});
+
+test("npm start keeps to its own database and inbox, whatever the shell has set", () => {
+  const shell = { PORT: "0", DATABASE_URL: "postgres://real", SMTP_URL: "smtp://real", DATA_DIR: "" };
+  const host = localHost(shell, { dataDir: "sample", inbox: { smtpUrl: "smtp://inbox" } });
+  assert.deepEqual([host.port, host.databaseUrl, host.dataDir, host.smtpUrl], [0, undefined, "sample", "smtp://inbox"]);
+});
+
 test("a bad variable is named without its secret", () => {
   assert.throws(
     () => readHost({ SMTP_URL: "http://user:hunter2@mail" }),
     ({ message }) => message.includes("SMTP_URL") && !message.includes("hunter2"),
   );
+  assert.throws(() => readHost({ TRUST_PROXY: "true" }), /TRUST_PROXY: Use addresses or subnets/);
+  assert.doesNotThrow(() => readHost({ TRUST_PROXY: "loopback, 10.0.0.0/8,::1" }));
 });
 
 test("a command that fails says so in one line", async () => {

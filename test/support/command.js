@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { testSettings } from "./campus.js";
 
-export const BELLTOWER = fileURLToPath(new URL("../../server/cli/index.js", import.meta.url));
+const BELLTOWER = fileURLToPath(new URL("../../server/cli/index.js", import.meta.url));
 
 const scratchRoot = mkdtempSync(join(tmpdir(), "belltower-test-"));
 process.on("exit", () => rmSync(scratchRoot, { recursive: true, force: true }));

@@ -34,10 +34,10 @@ test("doctor passes a sound set-up", async () => {
   assert.equal(code, 0);
 });
 
-test("doctor names the key to mend", async () => {
+test("doctor names the key to fix", async () => {
   const broken = await belltower("doctor", [GOOD, GONE]);
   assert.match(broken.stdout, /FAILED +Moved calendar: .*HTTP 404.*\n +Check eventSources\[1\]\.url/);
-  assert.deepEqual([broken.code, broken.stderr], [1, "error: These need mending: Moved calendar.\n"]);
+  assert.deepEqual([broken.code, broken.stderr], [1, "error: These need fixing: Moved calendar.\n"]);
 
   const mistyped = await belltower("doctor", [{ ...GOOD, defaultCategory: "fun" }]);
   assert.match(mistyped.stderr, /eventSources\[0\]\.defaultCategory: Use one of social, /);
