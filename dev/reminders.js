@@ -1,4 +1,4 @@
-// Local scheduling behind the app's notifications interface. app/index.js wires it into every native build.
+// Local scheduling behind the app's notifications interface. Phone releases include it, through app/index.js.
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 

@@ -1,3 +1,5 @@
+import { campusDate, datesFrom } from "./time.js";
+
 export const MEALS = [
   { id: "breakfast", label: "Breakfast" },
   { id: "lunch", label: "Lunch" },
@@ -8,6 +10,8 @@ export const MEAL_IDS = MEALS.map(({ id }) => id);
 
 /** Menus cover today and the six days after it. */
 export const MENU_DAYS = 7;
+
+export const menuWeek = (now, timeZone) => datesFrom(campusDate(now, timeZone), MENU_DAYS);
 
 const MEAL_WORDS = {
   breakfast: /breakfast|brunch|continental|morning/i,

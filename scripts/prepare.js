@@ -8,7 +8,7 @@ import { buildWeb } from "./build-web.js";
  * While it prepares `npm install --global GIT_ADDRESS`, npm swaps the folder that it is installing into for a link to
  * its temporary clone. It would report success and leave a dead link, so the folder and its packages are put back.
  */
-function mendGlobalInstallFromGit() {
+function repairGlobalInstallFromGit() {
   const clone = process.cwd();
   const folder = join(process.env.npm_config_global_prefix, "lib", "node_modules", "belltower");
   const isTemporary = clone.startsWith(realpathSync(process.env.npm_config_cache));
@@ -22,4 +22,4 @@ function mendGlobalInstallFromGit() {
 }
 
 await buildWeb();
-if (process.env.npm_config_global) mendGlobalInstallFromGit();
+if (process.env.npm_config_global) repairGlobalInstallFromGit();

@@ -1,6 +1,7 @@
 import DataLoader from "dataloader";
 import { sql } from "../db/index.js";
 import { hashSecret, newToken } from "./secrets.js";
+import { idsBlockedBy } from "./visibility.js";
 
 const sessionIsLive = sql`(
   sessions.last_used_at > now() - interval '30 days' AND sessions.created_at > now() - interval '180 days')`;
@@ -18,7 +19,7 @@ async function findViewers(db, tokenHashes) {
   const rows = await db.rows(sql`
     SELECT token_hash AS "tokenHash", last_used_at < now() - interval '1 hour' AS idle,
       sessions.id AS "sessionId", users.id, role, banned,
-      ARRAY(SELECT blocked_id::text FROM blocks WHERE blocker_id = users.id) AS "blockedIds"
+      ${idsBlockedBy(sql`users.id`)} AS "blockedIds"
     FROM sessions JOIN users ON users.id = user_id
     WHERE token_hash = ANY(${tokenHashes}) AND ${sessionIsLive}`);
 

@@ -5,6 +5,9 @@ import { raw, sql } from "../db/index.js";
 
 export const isModerator = (viewer) => viewer?.role === "moderator" && !viewer.banned;
 
+/** A viewer's `blockedIds`, for a query to select. */
+export const idsBlockedBy = (userId) => sql`ARRAY(SELECT blocked_id::text FROM blocks WHERE blocker_id = ${userId})`;
+
 // IS NOT TRUE keeps rows that have no author, such as imported events.
 export const notBlockedBy = (viewer, author) =>
   viewer?.blockedIds.length ? sql`(${author} = ANY(${viewer.blockedIds}::uuid[])) IS NOT TRUE` : sql`true`;
@@ -14,7 +17,7 @@ function orPrivileged(viewer, owner, published) {
   return viewer ? sql`(${published} OR ${owner} IS NOT DISTINCT FROM ${viewer.id})` : published;
 }
 
-export const eventIsPublished = (viewer) =>
+const eventIsPublished = (viewer) =>
   sql`(events.status = 'approved' AND NOT events.hidden AND ${notBlockedBy(viewer, sql`events.submitter_id`)})`;
 
 export const eventIsListed = (viewer) =>

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 import { addSource } from "../imports/setup/addSource.js";
 import { openDialogue } from "../imports/setup/dialogue.js";
+import { DEFAULT_PUBLIC_URL } from "../settings/host.js";
 import { parseSettings } from "../settings/index.js";
 
 // Valid stand-ins for what has not been answered yet, so that the settings' own rules can judge each answer.
@@ -96,7 +97,7 @@ export default function define(command) {
     .option("--athletics <address...>", "athletics schedules, or their web sites")
     .option("--dining <address...>", "dining halls' menus, or CSV files")
     .option("--safety-phone <number>", "campus public safety's phone number")
-    .option("--public-url <address>", "the address that students will open", "http://127.0.0.1:4000")
+    .option("--public-url <address>", "the address that students will open", DEFAULT_PUBLIC_URL)
     .option("--force", "replace the settings file if it exists")
     .action(init);
 }

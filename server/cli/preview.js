@@ -1,6 +1,7 @@
 import { InvalidArgumentError, Option } from "commander";
 import * as z from "zod";
-import { campusDate, datesFrom } from "../../domain/time.js";
+import { menuWeek } from "../../domain/meals.js";
+import { campusDate } from "../../domain/time.js";
 import { isWebAddress, toUrl } from "../imports/addresses.js";
 import { download } from "../imports/download.js";
 import { fetchEvents } from "../imports/events/fetchEvents.js";
@@ -37,7 +38,7 @@ function asInApi({ search, fingerprint, occurrence, picture, start, end, ...even
 async function previewMenu(address, { format, timeZone, date: day, meal }) {
   const hall = isWebAddress(address) && hallAt(toUrl(address), format);
   if (!hall) return readMenu(format, (await download(address)).text, { date: day, meal });
-  const dates = day ? [day] : datesFrom(campusDate(Date.now(), timeZone), 7);
+  const dates = day ? [day] : menuWeek(Date.now(), timeZone);
   const { items, warnings } = await fetchMenus(hall, { dates });
   return { items: items.filter((item) => !meal || item.meal === meal), warnings };
 }

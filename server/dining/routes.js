@@ -5,6 +5,7 @@ import { MENU_DAYS } from "../../domain/meals.js";
 import { calendarDate } from "../../domain/schemas/fields.js";
 import { addDays, campusDate, campusMidnight } from "../../domain/time.js";
 import { PackedJson } from "../http/json.js";
+import { wholeList } from "../http/paging.js";
 import { listMenuDays, listMenuItems } from "./queries.js";
 
 /** Hours in the settings beat the feed's, and a day that they leave out is a closed day. */
@@ -37,7 +38,7 @@ export function diningRoutes({ db, settings }) {
     if (answers.has(key)) return answers.get(key);
 
     const halls = settings.diningHalls.map((hall) => hallOn(date, hall, days, settings.campus.timeZone));
-    const answer = new PackedJson({ date, halls, items: await listMenuItems(db, date, hallIds), nextCursor: null });
+    const answer = new PackedJson({ date, halls, ...wholeList(await listMenuItems(db, date, hallIds)) });
     if (days.length > 0) answers.set(key, answer);
     return answer;
   }

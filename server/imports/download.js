@@ -59,7 +59,7 @@ async function readLocalFile(path) {
 }
 
 async function request(url, { headers, signal, timeoutMs }) {
-  // A deadline for the whole answer: axios's own timeout would let a source drip bytes for ever.
+  // A deadline for the whole answer: axios's own timeout would let a source drip bytes forever.
   const deadline = AbortSignal.timeout(timeoutMs);
   try {
     return await axios.get(url.href, {

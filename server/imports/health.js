@@ -43,6 +43,6 @@ const staleMail = ({ entry, kind }, { error }, { publicUrl }) => ({
     `${entry.name} has had no good import for over ${STALE_AFTER_HOURS} hours, so students may see old ${kind}.`,
     `The last try ended with: ${error}`,
     `Belltower keeps trying. See its progress, or run it now: ${publicUrl}/app/moderation/sources`,
-    'If the address has changed, whoever runs the server can mend the settings and check them with "belltower doctor".',
+    'If the address has changed, whoever runs the server can fix the settings and check them with "belltower doctor".',
   ].join("\n\n"),
 });

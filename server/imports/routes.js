@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { wholeList } from "../http/paging.js";
 import { notFound } from "../http/refusals.js";
 import { sourcesWithHealth } from "./health.js";
 import { sourceJob } from "./jobs.js";
@@ -31,7 +32,7 @@ export function importRoutes(context) {
       path: "/moderation/sources",
       summary: "Every calendar and dining hall, with its last run, counts and errors",
       access: "moderator",
-      handle: async () => ({ items: await describeSources(), nextCursor: null }),
+      handle: async () => wholeList(await describeSources()),
     },
     {
       method: "POST",

@@ -1,4 +1,4 @@
-import { campusDate, datesFrom } from "../../domain/time.js";
+import { menuWeek } from "../../domain/meals.js";
 import { located } from "./addresses.js";
 import { fetchEvents } from "./events/fetchEvents.js";
 import { importEvents } from "./events/importEvents.js";
@@ -21,7 +21,7 @@ const KINDS = {
     },
     async sample(hall, timeZone) {
       const { fetchMenus } = await import("./menus/index.js");
-      return fetchMenus(hall, { dates: datesFrom(campusDate(Date.now(), timeZone), 7) });
+      return fetchMenus(hall, { dates: menuWeek(Date.now(), timeZone) });
     },
   },
 };

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { WEEKDAYS } from "../../domain/hallHours.js";
 import { line, webAddress } from "../../domain/schemas/fields.js";
+import { sourceIdentity } from "./sourceIdentity.js";
 
 const clock = z.iso.time({ precision: -1, error: 'Use a 24-hour time such as "07:30".' });
 
@@ -15,8 +16,7 @@ const vendorId = z.union([z.string().min(1), z.int()], { error: "Give the vendor
 
 const hall = (format, fields) =>
   z.strictObject({
-    id: z.string().regex(/^[\w-]{1,60}$/, "Use letters, digits and dashes."),
-    name: line("Name", { min: 1, max: 80 }),
+    ...sourceIdentity,
     format: z.literal(format),
     url: webAddress,
     keyVariable: z

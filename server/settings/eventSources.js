@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { EVENT_CATEGORIES } from "../../domain/categories.js";
-import { line, webAddress } from "../../domain/schemas/fields.js";
+import { webAddress } from "../../domain/schemas/fields.js";
+import { sourceIdentity } from "./sourceIdentity.js";
 
 export const EVENT_FORMATS = ["ics", "localist", "engage"];
 export const EVENT_SOURCE_TYPES = ["campus", "athletics"];
@@ -18,8 +19,7 @@ function isReadable({ url, format }) {
 
 export const eventSourceSchema = z
   .strictObject({
-    id: z.string().regex(/^[\w-]{1,60}$/, "Use letters, digits and dashes."),
-    name: line("The name", { min: 1, max: 80 }),
+    ...sourceIdentity,
     type: oneOf(EVENT_SOURCE_TYPES).optional(),
     format: oneOf(EVENT_FORMATS),
     url: z.string().trim().min(1, "Give the feed's address."),

@@ -1,18 +1,23 @@
 import * as z from "zod";
 import { parseOrExplain } from "./explain.js";
 
+const DEFAULT_PORT = 4000;
+export const DEFAULT_PUBLIC_URL = `http://127.0.0.1:${DEFAULT_PORT}`;
+
 const portError = "Use a port number from 0 to 65535.";
 
 const proxy = z.union([z.enum(["loopback", "linklocal", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const listsProxies = (text) => text.split(",").every((entry) => proxy.safeParse(entry.trim()).success);
 
 const environmentSchema = z.object({
-  PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(4000),
+  PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(DEFAULT_PORT),
   HOST: z.string().default("127.0.0.1"),
   DATA_DIR: z.string().default("belltower-data"),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "Use an address such as postgres://user:password@host/database.")
+    // An address for a Unix socket has no host.
+    .refine((url) => URL.canParse(url.replace("@/", "@host/")), "Percent-encode marks in the password: # is %23.")
     .optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./, error: "Use an address such as smtp://user:password@host:587." })
@@ -21,7 +26,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).default("info"),
 });
 
-/** Secrets and facts about the host, from the environment. An empty variable counts as absent. */
+/** What the environment says of this machine, passwords included. An empty variable counts as absent. */
 export function readHost(environment = process.env) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const values = parseOrExplain(environmentSchema, given, "Environment");

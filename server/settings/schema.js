@@ -3,6 +3,7 @@ import { campusLinkSchema } from "../../domain/schemas/campus.js";
 import { line, webAddress } from "../../domain/schemas/fields.js";
 import { diningHallSchema } from "./diningHalls.js";
 import { eventSourceSchema } from "./eventSources.js";
+import { DEFAULT_PUBLIC_URL } from "./host.js";
 import { nativeAppSchema } from "./nativeApp.js";
 
 const folded = z.string().trim().toLowerCase();
@@ -47,7 +48,7 @@ export const settingsSchema = z
     publicUrl: webAddress
       .regex(/^https?:\/\/[^/?#]+\/?$/i, "Use an address without a path, such as https://belltower.example.edu.")
       .transform((address) => new URL(address).origin)
-      .default("http://127.0.0.1:4000"),
+      .default(DEFAULT_PUBLIC_URL),
     mailFrom: z
       .string()
       .trim()

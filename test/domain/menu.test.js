@@ -47,7 +47,7 @@ test("gluten-free needs the tag, and no wheat or gluten in any wording", () => {
   assert.equal(suitsDiets(stew(), ["gluten_free"]), false);
 });
 
-test("a vegan dish that lists milk or egg says so", () => {
+test("a vegan tag gets a caveat when the allergens contradict it", () => {
   assert.equal(veganCaveat(stew({ tags: ["vegan"], allergens: ["Egg", "Dairy"] })), "Lists milk and eggs");
   assert.equal(veganCaveat(stew({ allergens: ["Milk"] })), null);
 });
@@ -93,7 +93,7 @@ test("a code, a typo or a note in place of an allergen rules nothing out", () =>
   }
 });
 
-test("unknown numbers show as a dash and pass no calorie filter; the top stop is no limit", () => {
+test("a missing amount is a dash and outside every calorie range, and the slider's top has no ceiling", () => {
   const within = (kcal, min, max) => withinCalories({ kcal }, { min, max });
   assert.deepEqual([within(null, 0, 1000), within(null, 0, 950), within(null, 50, 1000)], [true, false, false]);
   assert.deepEqual([within(1400, 50, 1000), within(300, 100, 300), within(301, 100, 300)], [true, true, false]);

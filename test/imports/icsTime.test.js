@@ -18,7 +18,7 @@ for (const processZone of ["UTC", "America/Los_Angeles", "Pacific/Kiritimati"]) 
   describe(`with the server in ${processZone}`, () => {
     before(() => (process.env.TZ = processZone));
 
-    test("a time without a zone is the calendar's, else the campus's", async () => {
+    test("a floating time follows the calendar's zone, falling back on the campus's", async () => {
       const floating = [vevent("a", "Choir", "20300705T190000")];
       assert.deepEqual(await startsOf(floating, ["X-WR-TIMEZONE:Europe/Madrid"]), ["2030-07-05T17:00"]);
       assert.deepEqual(await startsOf(floating), ["2030-07-05T23:00"]);

@@ -82,6 +82,8 @@ test("a bad variable is named without its secret", () => {
     () => readHost({ SMTP_URL: "http://user:hunter2@mail" }),
     ({ message }) => message.includes("SMTP_URL") && !message.includes("hunter2"),
   );
+  assert.throws(() => readHost({ DATABASE_URL: "postgres://me:a#b@db/campus" }), /DATABASE_URL: Percent-encode/);
+  assert.doesNotThrow(() => readHost({ DATABASE_URL: "postgres://me@/campus?host=/run/postgresql" }));
   assert.throws(() => readHost({ TRUST_PROXY: "true" }), /TRUST_PROXY: Use addresses or subnets/);
   assert.doesNotThrow(() => readHost({ TRUST_PROXY: "loopback, 10.0.0.0/8,::1" }));
 });

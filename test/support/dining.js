@@ -1,11 +1,11 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { scratchFolder } from "./command.js";
 import { startTestServer } from "./server.js";
 
 /** A test server whose halls read CSV files. `publish(hallId, lines)` writes one and runs its import. */
 export async function startDining(halls) {
-  const folder = await mkdtemp(join(tmpdir(), "belltower-menus-"));
+  const folder = scratchFolder();
   const fileOf = (hallId) => join(folder, `${hallId}.csv`);
   const diningHalls = halls.map((hall) => ({ ...hall, format: "csv", url: fileOf(hall.id) }));
   const server = await startTestServer({ settings: { diningHalls } });
@@ -15,10 +15,6 @@ export async function startDining(halls) {
     async publish(hallId, lines) {
       await writeFile(fileOf(hallId), lines.join("\n"));
       return server.runJob(`import:menus:${hallId}`);
-    },
-    async close() {
-      await server.close();
-      await rm(folder, { recursive: true });
     },
   };
 }

@@ -1,4 +1,5 @@
 import { hashSecret } from "../../access/secrets.js";
+import { idsBlockedBy } from "../../access/visibility.js";
 import { sql } from "../../db/index.js";
 
 export const findFeed = (db, userId) =>
@@ -15,5 +16,5 @@ export const deleteFeed = (db, userId) => db.run(sql`DELETE FROM calendar_feeds 
 /** The feed's owner as a viewer without a role, so that the address never carries a moderator's sight. */
 export const findFeedReader = (db, token) =>
   db.row(sql`
-    SELECT user_id AS id, ARRAY(SELECT blocked_id::text FROM blocks WHERE blocker_id = user_id) AS "blockedIds"
+    SELECT user_id AS id, ${idsBlockedBy(sql`user_id`)} AS "blockedIds"
     FROM calendar_feeds WHERE token_hash = ${hashSecret(token)}`);

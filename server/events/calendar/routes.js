@@ -73,7 +73,7 @@ export const calendarRoutes = ({ db, settings }) => [
         from: new Date(Date.now() - FEED_HISTORY),
         limit: FEED_LIMIT,
       });
-      sendCalendar(response, toCalendar(events, settings, FEED));
+      sendCalendar(response, toCalendar(events.slice(0, FEED_LIMIT), settings, FEED));
     },
   },
 ];

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { FeedError } from "../FeedError.js";
 import { readStamp } from "./wallClock.js";
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { DAY } from "../../../domain/time.js";
 import { listOf, optionalId, optionalText, PAGE_SIZE, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
 import { Page } from "./Page.js";

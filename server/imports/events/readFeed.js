@@ -1,7 +1,7 @@
 import { isWebAddress, toUrl } from "../addresses.js";
 import { FeedError } from "../FeedError.js";
-import { normalize } from "./normalize.js";
 import { refuseTooMany } from "./Page.js";
+import { toEvents } from "./toEvents.js";
 
 const MAX_PAGES = 300;
 const MAX_WARNINGS = 20;
@@ -25,7 +25,7 @@ export async function readFeed(source, options, load) {
   if (skippedIds.length > 0 && pages.every((page) => page.readable === 0)) {
     throw new FeedError(`No event in the feed can be read. ${warnings.at(-1)}`);
   }
-  const events = normalize(entries, {
+  const events = toEvents(entries, {
     ...source,
     type: source.type ?? (pages[0].athletics ? "athletics" : "campus"),
     pageUrl: source.pageUrl ?? pages[0].siteUrl ?? siteOf(source.url),

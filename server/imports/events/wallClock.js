@@ -1,6 +1,6 @@
 // A "wall" time is what a clock shows, held as the milliseconds that it would be in UTC. Arithmetic on wall times
 // knows no daylight saving and no process zone, which is how calendars repeat and how all-day events are counted.
-import { DAY } from "./units.js";
+import { DAY, HOUR, MINUTE } from "./units.js";
 
 const zones = new Map();
 
@@ -22,7 +22,7 @@ export function isTimeZone(name) {
 
 function offsetAt(instant, zone) {
   const [, sign, hours = 0, minutes = 0] = /GMT(?:([+-])(\d\d):(\d\d))?/.exec(zone.names.format(instant));
-  return (sign === "-" ? -1 : 1) * (hours * 3_600_000 + minutes * 60_000);
+  return (sign === "-" ? -1 : 1) * (hours * HOUR + minutes * MINUTE);
 }
 
 function offsetOnDay(day, zone) {

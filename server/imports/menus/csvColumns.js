@@ -50,9 +50,9 @@ export function readHeader(cells) {
   const mayContainLists = listsHeaded((heading) => MAY_CONTAIN_LIST.test(heading));
   const allergenLists = listsHeaded((heading) => ALLERGEN_LIST.test(heading) && !MAY_CONTAIN_LIST.test(heading));
 
-  // A table exported with its index has the names under a blank header, just before the first labelled column.
-  const firstLabelled = words.findIndex((word) => word && word !== "unnamed 0");
-  if (nutrients.length > 0 && firstLabelled > 0) fields.name ??= firstLabelled - 1;
+  // A table exported with its index has the names under a blank header, just before the first labeled column.
+  const firstLabeled = words.findIndex((word) => word && word !== "unnamed 0");
+  if (nutrients.length > 0 && firstLabeled > 0) fields.name ??= firstLabeled - 1;
   const recognized = Object.keys(fields).length + nutrients.length + allergenLists.length;
   return {
     fields,

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { openingOn } from "../../../domain/hallHours.js";
-import { MENU_DAYS } from "../../../domain/meals.js";
-import { addDays, campusDate, datesFrom } from "../../../domain/time.js";
+import { menuWeek } from "../../../domain/meals.js";
+import { addDays } from "../../../domain/time.js";
 import { deleteMenusBefore, hasMenuItems, replaceMenuDays } from "../../dining/queries.js";
 import { FeedError } from "../FeedError.js";
 import { fetchMenus } from "./index.js";
@@ -9,7 +9,7 @@ import { fetchMenus } from "./index.js";
 /** Fetches a hall's menus for today and the six days after it, and stores them. A failure changes nothing. */
 export async function importHall({ db, settings }, hall, { signal, now = new Date() } = {}) {
   const { timeZone } = settings.campus;
-  const dates = datesFrom(campusDate(now, timeZone), MENU_DAYS);
+  const dates = menuWeek(now, timeZone);
   const fetched = await fetchMenus(hall, { dates, signal });
 
   const openDates = fetched.days.filter(({ closed }) => !closed).map(({ date }) => date);

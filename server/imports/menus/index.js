@@ -5,9 +5,9 @@ import * as campusdish from "./campusdish.js";
 import * as csv from "./csv.js";
 import * as dineoncampus from "./dineoncampus.js";
 import { titleCase } from "./labels.js";
-import { normalize } from "./normalize.js";
 import * as nutrislice from "./nutrislice.js";
 import * as sodexo from "./sodexo.js";
+import { toMenuItems } from "./toMenuItems.js";
 
 // A reader has `read(text, {date, meal})`, which gives one page, `{rows, days?, warnings?}`; `pages(hall, {dates, get})`,
 // which fetches and yields every page for those dates; and `recognize(url)`, which gives the settings in an address.
@@ -19,10 +19,10 @@ const MOST_ROWS = 20_000;
 
 export const menuFormats = Object.keys(READERS);
 
-/** The menu items in one file, read whole. `date` and `meal` fill in what it does not say. */
+/** Every menu item in one file. `date` and `meal` are for a file that names none. */
 export function readMenu(format, text, { date, meal, hall } = {}) {
   const { rows, days = [], warnings = [] } = READERS[format].read(text, { date, meal, hall });
-  const items = normalize(rows, { meal });
+  const items = toMenuItems(rows, { meal });
   const notes = [
     days.some(({ closed }) => closed) && "The hall is closed that day.",
     items.some((item) => !item.date) && "The file does not say its date. Give one with --date.",
@@ -42,13 +42,14 @@ export async function fetchMenus(hall, { dates, signal }) {
 
   const pages = [];
   for await (const page of READERS[hall.format].pages(hall, { dates, get })) {
-    if (pages.push(page) > MOST_PAGES) throw new FeedError("One week of this menu takes more than 200 requests.");
+    if (pages.push(page) > MOST_PAGES)
+      throw new FeedError(`One week of this menu takes more than ${MOST_PAGES} requests.`);
   }
   const all = (field) => pages.flatMap((page) => page[field] ?? []);
 
   const rows = all("rows").filter(({ date }) => dates.includes(date));
   if (rows.length > MOST_ROWS) throw new FeedError("One week of this menu has more than 20,000 dishes.");
-  const items = normalize(rows, { meal: "All Day" });
+  const items = toMenuItems(rows, { meal: "All Day" });
   const days = dates.map((date) => {
     const { closed = false, hours = [] } = all("days").find((day) => day.date === date) ?? {};
     return { date, closed: closed && !items.some((item) => item.date === date), hours };

@@ -55,7 +55,7 @@ test("a backup made beside the server restores to the same rows and photos", asy
 
 test("restore replaces data only when told to, and all or nothing", async () => {
   const before = await withDatabase(copy, (db) => db.run(sql`DELETE FROM saves`).then(() => everyRow(db)));
-  assert.match(await refusal(copy, "restore", backup), /already holds data.*--force/);
+  assert.match(await refusal(copy, "restore", backup), /already holds data, accounts included.*--force/);
   const withoutStudent = edited((text) => text.replace(new RegExp(`^\\["${student.id}","quillon@.*\n`, "m"), ""));
   assert.match(await refusal(copy, "restore", "--force", withoutStudent), /foreign key/);
   assert.deepEqual(await withDatabase(copy, everyRow), before);

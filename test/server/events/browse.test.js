@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { after, beforeEach, test } from "node:test";
 import sharp from "sharp";
@@ -9,13 +8,14 @@ import { campusMidnight, HOUR } from "../../../domain/time.js";
 import { sql } from "../../../server/db/index.js";
 import { eventPreviews } from "../../../server/events/previews.js";
 import { TEST_CAMPUS } from "../../support/campus.js";
+import { scratchFolder } from "../../support/command.js";
 import { addEvent, inHours } from "../../support/events.js";
 import { startTestServer } from "../../support/server.js";
 
-const picturesFolder = await mkdtemp(join(tmpdir(), "belltower-pictures-"));
+const picturesFolder = scratchFolder();
 const server = await startTestServer({ settings: { picturesFolder } });
 const { db, guest } = server;
-after(() => Promise.all([server.close(), rm(picturesFolder, { recursive: true })]));
+after(server.close);
 beforeEach(() => db.run(sql`DELETE FROM events`));
 
 const titles = async (path, caller = guest) => (await caller.get(path)).body.items.map((event) => event.title);

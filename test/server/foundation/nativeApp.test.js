@@ -1,26 +1,23 @@
 import assert from "node:assert/strict";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { test } from "node:test";
 import appConfig from "../../../app/app.config.js";
 import { parseSettings } from "../../../server/settings/index.js";
 import { testSettings } from "../../support/campus.js";
+import { writeSettingsFile } from "../../support/command.js";
 import { startTestServer } from "../../support/server.js";
 
 const fingerprint = Array(32).fill("AB").join(":");
 const app = { id: "org.example.belltower", appleTeamId: "ABCDE12345", androidFingerprints: [fingerprint] };
 
-test("a phone app is built with the campus's address, zone and contacts, and no private address", (t) => {
-  const folder = mkdtempSync(join(tmpdir(), "belltower-app-"));
-  t.after(() => rmSync(folder, { recursive: true }));
+test("a phone app is built with the campus's address, zone and contacts, and no private address", () => {
   const links = [{ label: "Public safety", kind: "emergency", value: "(555) 555-0100" }];
   const campus = { allowedEmails: ["friend@example.org"] };
-  process.env.BELLTOWER_SETTINGS = join(folder, "campus.json");
-  writeFileSync(
-    process.env.BELLTOWER_SETTINGS,
-    JSON.stringify(testSettings({ app, campus, links, publicUrl: "https://belltower.example.org" })),
-  );
+  process.env.BELLTOWER_SETTINGS = writeSettingsFile({
+    app,
+    campus,
+    links,
+    publicUrl: "https://belltower.example.org",
+  });
 
   const config = appConfig();
   assert.deepEqual([config.ios.bundleIdentifier, config.android.package], [app.id, app.id]);

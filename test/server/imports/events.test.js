@@ -181,7 +181,7 @@ test("the window moves on though the feed answers Not Modified", async () => {
   assert.deepEqual(statuses, [200, 304, 304]);
 });
 
-test("the same event from two sources is one card, and its twin takes over, saves and all, when it goes", async () => {
+test("twins in two sources share a card, and the other takes over, saves and all, when one goes", async () => {
   await run(campus, [vevent("a", "Men's Soccer vs. Ames", on(10))]);
   const id = await save();
   await run(athletics, [

@@ -31,7 +31,7 @@ const clipped = (value, length = LONGEST_NAME) => textOf(value).slice(0, length)
  * Readers' rows as menu items, one for each meal that a row shows under, without placeholders.
  * `defaults.meal` is for rows that name none.
  */
-export function normalize(rows, defaults) {
+export function toMenuItems(rows, defaults) {
   const headings = new Map();
   const nutrientOf = (heading) => {
     if (!headings.has(heading)) headings.set(heading, nutrientNamed(clipped(heading)));

@@ -18,7 +18,7 @@ const NO_PLACE = /^(none|n\/a)$|\b((sign|log) ?in|register|rsvp) to (download|se
 const MAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.\w+$/;
 
 /** Turns any reader's entries into events as Belltower stores them. Times are epoch milliseconds. */
-export function normalize(entries, source) {
+export function toEvents(entries, source) {
   // A series repeats its text hundreds of times, and reading text is the slow part.
   const described = new Map();
   const events = new Map();
