@@ -13,13 +13,12 @@ async function refuseIfInUse(tx) {
 }
 
 async function refuseIfNotEmpty(tx) {
-  const filled = [];
-  for (const { name } of await listTables(tx)) {
-    if (await tx.row(sql`SELECT FROM ${named(name)} LIMIT 1`)) filled.push(name);
-  }
-  if (filled.length === 0) return;
+  const hasRows = {};
+  for (const { name } of await listTables(tx)) hasRows[name] = await tx.row(sql`SELECT FROM ${named(name)} LIMIT 1`);
+  if (!Object.values(hasRows).some(Boolean)) return;
   // A server that was only started leaves rows too, and the operator must be able to tell that from a campus in use.
-  const what = filled.includes("users") ? "accounts included" : "though no accounts";
+  const accounts = hasRows.users ? "accounts included" : "though no accounts";
+  const what = "campus_links" in hasRows ? accounts : "not Belltower's";
   throw new Error(
     `The database already holds data, ${what}, and was left as it is. Pass --force to replace all of it.`,
   );

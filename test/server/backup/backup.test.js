@@ -65,6 +65,18 @@ test("restore replaces data only when told to, and all or nothing", async () => 
   assert.deepEqual(await withDatabase(copy, everyRow), original);
 });
 
+test("a refused restore tells someone else's database from one that a server has only started on", async (t) => {
+  const database = await createTestDatabase();
+  t.after(database.drop);
+  await withDatabase(database, (db) => db.run(sql`CREATE TABLE grades AS SELECT 'A' AS grade`));
+  assert.match(await refusal(database, "restore", backup), /already holds data, not Belltower's/);
+
+  const started = await startTestServer({ database });
+  await started.db.run(sql`DROP TABLE grades`);
+  await started.runJob("clean:codes").finally(started.close);
+  assert.match(await refusal(database, "restore", backup), /already holds data, though no accounts/);
+});
+
 test("a restored campus keeps its sessions, keys and triggers, and is not restored over while it serves", async (t) => {
   const restored = await startTestServer({ database: copy });
   t.after(restored.close);
