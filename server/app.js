@@ -27,7 +27,7 @@ import { webApp } from "./http/webApp.js";
 import { importJobs } from "./imports/jobs.js";
 import { importRoutes } from "./imports/routes.js";
 import { createScheduler } from "./jobs/scheduler.js";
-import { mailJobs } from "./mail/outbox.js";
+import { mailJobs } from "./mail/jobs.js";
 import { createMail } from "./mail/smtp.js";
 import { marketJobs } from "./market/jobs.js";
 import { marketPreviews } from "./market/previews.js";

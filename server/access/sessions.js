@@ -13,6 +13,10 @@ export async function createSession(db, userId) {
   return token;
 }
 
+export const deleteSession = (db, id) => db.run(sql`DELETE FROM sessions WHERE id = ${id}`);
+
+export const deleteSessionsOf = (db, userId) => db.run(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
+
 export const deleteExpiredSessions = (db) => db.run(sql`DELETE FROM sessions WHERE NOT ${sessionIsLive}`);
 
 async function findViewers(db, tokenHashes) {

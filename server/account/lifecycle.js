@@ -1,8 +1,8 @@
 import { forgetAllowances } from "../access/rateLimits.js";
 import { hashSecret } from "../access/secrets.js";
 import { lockThreadsOf } from "../chat/queries/threads.js";
-import { hasOpenReportsAgainst, holdCases, resumeCases } from "../moderation/departures.js";
 import { awaitTurnToDecide } from "../moderation/queries/decisions.js";
+import { hasOpenReportsAgainst, holdCases, resumeCases } from "../moderation/queries/departures.js";
 import { deleteSignInCodes } from "./codeQueries.js";
 import {
   deleteKeptAddress,

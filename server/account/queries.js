@@ -26,10 +26,6 @@ export const setRole = (tx, id, role) => tx.run(sql`UPDATE users SET role = ${ro
 
 export const deleteUser = (tx, id) => tx.run(sql`DELETE FROM users WHERE id = ${id}`);
 
-export const deleteSession = (db, id) => db.run(sql`DELETE FROM sessions WHERE id = ${id}`);
-
-export const deleteSessionsOf = (db, userId) => db.run(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
-
 export const insertInvitation = (tx, email) =>
   tx.run(sql`INSERT INTO invited_moderators (email) VALUES (${email}) ON CONFLICT DO NOTHING`);
 

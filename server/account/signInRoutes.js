@@ -2,12 +2,12 @@ import { mayJoin } from "../../domain/account.js";
 import { codeRequestSchema, signInSchema } from "../../domain/schemas/account.js";
 import { spendAllowance } from "../access/rateLimits.js";
 import { hashSecret } from "../access/secrets.js";
-import { createSession } from "../access/sessions.js";
+import { createSession, deleteSession, deleteSessionsOf } from "../access/sessions.js";
 import { invalid, Refusal } from "../http/refusals.js";
 import { codeMail, codeText } from "./codeMessages.js";
 import { expiredCode, issueCode, redeemCode } from "./codes.js";
 import { createAccount } from "./lifecycle.js";
-import { deleteSession, deleteSessionsOf, findUserByAddress } from "./queries.js";
+import { findUserByAddress } from "./queries.js";
 
 // A whole campus shares a few network addresses, so this must clear a first-year class signing up at orientation.
 const NETWORK_CEILING = {

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { announcementSchema, campusLinkSchema } from "../../domain/schemas/campus.js";
 import { id } from "../../domain/schemas/fields.js";
 import { wholeList } from "../http/paging.js";
-import { notFound } from "../http/refusals.js";
+import { orNotFound } from "../http/refusals.js";
 import {
   deleteAnnouncement,
   deleteLink,
@@ -50,11 +50,7 @@ const routesToEdit = (db, { path, noun, schema, insert, update, remove }) => [
     access: "moderator",
     params: z.object({ id }),
     body: schema,
-    async handle({ params, body }) {
-      const updated = await update(db, params.id, body);
-      if (!updated) throw notFound(noun);
-      return updated;
-    },
+    handle: ({ params, body }) => update(db, params.id, body).then(orNotFound(noun)),
   },
   {
     method: "DELETE",

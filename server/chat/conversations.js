@@ -1,7 +1,7 @@
 import { CLOSED_NOTICES } from "../../domain/chat.js";
 import { isUniqueViolation } from "../db/errors.js";
 import { createGroupCommit } from "../db/groupCommit.js";
-import { banned, conflict, notFound, Refusal } from "../http/refusals.js";
+import { banned, conflict, notFound, orNotFound, Refusal } from "../http/refusals.js";
 import { findSentMessage, insertMessages } from "./queries/messages.js";
 import { findListingToAskAbout, findThread, findThreadAsBuyer, insertThread } from "./queries/threads.js";
 
@@ -12,8 +12,7 @@ const refuseAsClosed = (reason) =>
 
 /** Resolves to the buyer's thread about a listing, new or standing. */
 export async function openThread(db, buyer, listingId) {
-  const listing = await findListingToAskAbout(db, buyer, listingId);
-  if (!listing) throw notFound("listing");
+  const listing = await findListingToAskAbout(db, buyer, listingId).then(orNotFound("listing"));
   if (listing.sellerId === buyer.id) throw conflict("own_listing", "This is your own listing.");
   if (listing.blocked) throw refuseAsClosed("blocked");
 

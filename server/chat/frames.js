@@ -2,9 +2,9 @@ import { LRUCache } from "lru-cache";
 import { FRAME_MAX_BYTES, FRAMES_PER_MINUTE } from "../../domain/chat.js";
 import { SECOND } from "../../domain/time.js";
 import { spendAllowance } from "../access/rateLimits.js";
-import { Refusal } from "../http/refusals.js";
+import { Refusal, tooLarge } from "../http/refusals.js";
 
-const TOO_LARGE = new Refusal(413, "too_large", "That is too much to send at once.");
+const TOO_LARGE = tooLarge();
 const MALFORMED = new Refusal(400, "malformed", "That message could not be read.");
 const ALLOWANCE = {
   count: FRAMES_PER_MINUTE,

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from "../../domain/time.js";
 import { every } from "../jobs/schedules.js";
-import { queueMail } from "../mail/outbox.js";
+import { queueMail } from "../mail/queries.js";
 import { claimUnreadBatches } from "./queries/mail.js";
 import { deleteDesertedThreads } from "./queries/threads.js";
 

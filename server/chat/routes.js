@@ -2,7 +2,7 @@ import * as z from "zod";
 import { seq } from "../../domain/schemas/chat.js";
 import { id, instant } from "../../domain/schemas/fields.js";
 import { pageQuery, toPage } from "../http/paging.js";
-import { notFound } from "../http/refusals.js";
+import { orNotFound } from "../http/refusals.js";
 import { openThread } from "./conversations.js";
 import { mailRoutes } from "./mailRoutes.js";
 import { listMessages, markRead } from "./queries/messages.js";
@@ -21,11 +21,7 @@ const messagesQuery = z.object({
 export function chatRoutes(context) {
   const { db } = context;
 
-  async function requireThread({ viewer, params }) {
-    const thread = await findThread(db, viewer, params.id);
-    if (!thread) throw notFound("conversation");
-    return thread;
-  }
+  const requireThread = ({ viewer, params }) => findThread(db, viewer, params.id).then(orNotFound("conversation"));
 
   return [
     {

@@ -3,7 +3,7 @@ import { EVENT_CATEGORIES } from "../../domain/categories.js";
 import { calendarDate, commaList, id, instant, searchText } from "../../domain/schemas/fields.js";
 import { addDays, campusMidnight } from "../../domain/time.js";
 import { createSharedList } from "../access/sharedList.js";
-import { notFound } from "../http/refusals.js";
+import { orNotFound } from "../http/refusals.js";
 import { EVENT_TABLES } from "./columns.js";
 import { startPageQuery, toStartPage } from "./paging.js";
 import { findEvent, listEvents } from "./queries.js";
@@ -48,8 +48,7 @@ export function browseRoutes({ db, settings }) {
       access: "anyone",
       params: z.object({ id }),
       async handle({ viewer, params }) {
-        const event = await findEvent(db, viewer, params.id);
-        if (!event) throw notFound("event");
+        const event = await findEvent(db, viewer, params.id).then(orNotFound("event"));
         return { ...event, sourceName: sourceNames.get(event.sourceId) ?? null };
       },
     },

@@ -1,6 +1,6 @@
 import { DatabaseUnavailable, isMissingReference } from "../db/errors.js";
 import { sendJson } from "./json.js";
-import { notFound, Refusal } from "./refusals.js";
+import { notFound, Refusal, tooLarge } from "./refusals.js";
 
 function classify(error) {
   if (error instanceof Refusal) return error;
@@ -10,7 +10,7 @@ function classify(error) {
   if (isMissingReference(error)) return notFound("item");
   // Express and its body parser give the caller's mistakes a 4xx status.
   if (error.status === 404) return notFound();
-  if (error.status === 413) return new Refusal(413, "too_large", "That is too much to send at once.");
+  if (error.status === 413) return tooLarge();
   if (error.status < 500) return new Refusal(error.status, "malformed", "That request could not be read.");
   return new Refusal(500, "internal", "Something went wrong on our side. Try again.");
 }

@@ -23,6 +23,12 @@ export const banned = () =>
 /** Also the answer for whatever the caller may not see. */
 export const notFound = (thing = "page") => new Refusal(404, "not_found", `This ${thing} is not available.`);
 
+/** As in `findEvent(…).then(orNotFound("event"))`. */
+export const orNotFound = (thing) => (found) => found || Promise.reject(notFound(thing));
+
+export const tooLarge = (message = "That is too much to send at once.", fields) =>
+  new Refusal(413, "too_large", message, { fields });
+
 export const conflict = (code, message) => new Refusal(409, code, message);
 
 /** Parses input with a zod schema, or refuses it with the first message for each field. */

@@ -1,7 +1,7 @@
 import { STALE_AFTER_HOURS } from "../../domain/sources.js";
 import { HOUR } from "../../domain/time.js";
 import { listJobStates } from "../jobs/queries.js";
-import { queueMailToModerators } from "../mail/outbox.js";
+import { queueMailToModerators } from "../mail/queries.js";
 import { claimAlert } from "./queries.js";
 import { listSources } from "./sources.js";
 

@@ -1,4 +1,5 @@
 import { sql } from "../db/index.js";
+import { moderatorExists } from "../mail/queries.js";
 
 /** Notes each source's settings. A source whose settings changed is due at once, and a dropped one is forgotten. */
 export function recordSources(db, sources) {
@@ -18,10 +19,6 @@ export function recordSources(db, sources) {
     INSERT INTO import_sources (name, fingerprint) SELECT name, fingerprint FROM wanted
     ON CONFLICT (name) DO UPDATE SET fingerprint = excluded.fingerprint`);
 }
-
-const moderatorExists = sql`EXISTS (SELECT FROM users WHERE role = 'moderator' AND NOT banned)`;
-
-export const hasModerator = async (db) => (await db.row(sql`SELECT ${moderatorExists} AS found`)).found;
 
 /** Resolves to 1 unless moderators have been told since the source's last good run. */
 export const claimAlert = (db, name, succeededAt) =>

@@ -3,7 +3,7 @@ import { LISTING_CATEGORIES, LISTING_SORTS, MAX_PRICE_CENTS } from "../../domain
 import { commaList, id, instant, searchText } from "../../domain/schemas/fields.js";
 import { createSharedList } from "../access/sharedList.js";
 import { pageQuery, toPage } from "../http/paging.js";
-import { notFound } from "../http/refusals.js";
+import { orNotFound } from "../http/refusals.js";
 import { gridPosition, listGrid } from "./gridQueries.js";
 import { findListing, findSeller } from "./queries.js";
 
@@ -40,11 +40,7 @@ export function browsingRoutes({ db }) {
       summary: "One listing",
       access: "anyone",
       params: z.object({ id }),
-      async handle({ viewer, params }) {
-        const listing = await findListing(db, viewer, params.id);
-        if (!listing) throw notFound("listing");
-        return listing;
-      },
+      handle: ({ viewer, params }) => findListing(db, viewer, params.id).then(orNotFound("listing")),
     },
     {
       method: "GET",
@@ -52,11 +48,7 @@ export function browsingRoutes({ db }) {
       summary: "A seller's name and counts. GET /listings?sellerId= gives their listings",
       access: "anyone",
       params: z.object({ id }),
-      async handle({ viewer, params }) {
-        const seller = await findSeller(db, viewer, params.id);
-        if (!seller) throw notFound("seller");
-        return seller;
-      },
+      handle: ({ viewer, params }) => findSeller(db, viewer, params.id).then(orNotFound("seller")),
     },
   ];
 }

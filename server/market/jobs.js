@@ -1,6 +1,6 @@
 import { DAYS_UNTIL_STALE } from "../../domain/listings.js";
 import { dailyAt } from "../jobs/schedules.js";
-import { queueMail } from "../mail/outbox.js";
+import { queueMail } from "../mail/queries.js";
 import { archiveOldSales, claimStaleListings, forgetUnusedWords } from "./queries.js";
 
 const stillForSaleMail = (titles, publicUrl) => ({

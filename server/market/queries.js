@@ -1,4 +1,4 @@
-import { DAYS_UNTIL_STALE } from "../../domain/listings.js";
+import { DAYS_SOLD_IN_GRID, DAYS_UNTIL_STALE } from "../../domain/listings.js";
 import { searchableTexts } from "../../domain/textbooks.js";
 import { listingIsPublished, listingIsVisible, notBlockedBy } from "../access/visibility.js";
 import { empty, sql } from "../db/index.js";
@@ -26,9 +26,6 @@ export const listOwnListings = (db, sellerId, { cursor, limit }) =>
     WHERE seller_id = ${sellerId} AND status <> 'deleted'
       ${cursor ? sql`AND (status = 'active', created_at, id) < (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
     ORDER BY unsold DESC, created_at DESC, id DESC LIMIT ${limit + 1}`);
-
-/** Makes one person's marketplace writes take turns until the transaction ends. Undefined if the account is gone. */
-export const lockAccount = (tx, userId) => tx.row(sql`SELECT id FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
 
 /** Hidden listings count, since a moderator may bring them back. */
 export async function countActiveListings(db, sellerId) {
@@ -97,7 +94,9 @@ export const claimStaleListings = (tx) =>
     SELECT seller_id AS "sellerId", array_agg(title ORDER BY created_at) AS titles FROM claimed GROUP BY seller_id`);
 
 export const archiveOldSales = (db) =>
-  db.run(sql`UPDATE listings SET archived = true WHERE NOT archived AND sold_at < now() - interval '8 days'`);
+  db.run(sql`
+    UPDATE listings SET archived = true
+    WHERE NOT archived AND sold_at < now() - make_interval(days => ${DAYS_SOLD_IN_GRID + 1})`);
 
 export const forgetUnusedWords = (db) =>
   db.transaction(async (tx) => {

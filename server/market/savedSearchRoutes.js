@@ -2,11 +2,11 @@ import * as z from "zod";
 import { MAX_SAVED_SEARCHES } from "../../domain/listings.js";
 import { id } from "../../domain/schemas/fields.js";
 import { savedSearchSchema } from "../../domain/schemas/market.js";
+import { inTurn } from "../access/inTurn.js";
 import { wholeList } from "../http/paging.js";
 import { conflict, notFound } from "../http/refusals.js";
 import { countNewMatches } from "./gridQueries.js";
 import { deleteSavedSearch, listSavedSearches, markSearchSeen, upsertSavedSearch } from "./savedSearchQueries.js";
-import { inTurn } from "./selling.js";
 
 async function listWithCounts(db, viewer) {
   const searches = await listSavedSearches(db, viewer.id);

@@ -1,5 +1,6 @@
 import { isTextbook, MAX_ACTIVE_LISTINGS } from "../../domain/listings.js";
-import { conflict, forbidden, invalid, notFound, signInRequired } from "../http/refusals.js";
+import { inTurn } from "../access/inTurn.js";
+import { conflict, forbidden, invalid, orNotFound } from "../http/refusals.js";
 import { attachPhotos } from "../media/queries.js";
 import {
   confirmListing,
@@ -7,22 +8,13 @@ import {
   findByClientId,
   findListing,
   insertListing,
-  lockAccount,
   markDeleted,
   updateListing,
 } from "./queries.js";
 
-/** A transaction that waits for the same person's others, so that a limit counted in it holds. */
-export const inTurn = (db, viewer, work) =>
-  db.transaction(async (tx) => {
-    if (!(await lockAccount(tx, viewer.id))) throw signInRequired();
-    return work(tx);
-  });
-
 const withOwnListing = (db, viewer, id, work) =>
   inTurn(db, viewer, async (tx) => {
-    const listing = await findListing(tx, viewer, id);
-    if (!listing) throw notFound("listing");
+    const listing = await findListing(tx, viewer, id).then(orNotFound("listing"));
     if (listing.sellerId !== viewer.id) throw forbidden("Only the seller can change this listing.");
     return work(tx, listing);
   });

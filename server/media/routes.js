@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import pLimit from "p-limit";
 import * as z from "zod";
 import { id } from "../../domain/schemas/fields.js";
-import { notFound, Refusal } from "../http/refusals.js";
+import { orNotFound, Refusal } from "../http/refusals.js";
 import { encodePhoto } from "./encodePhoto.js";
 import { findPhoto, insertPhoto } from "./queries.js";
 import { receiveFile } from "./receiveFile.js";
@@ -25,8 +25,7 @@ export function mediaRoutes({ db }) {
     // A photo never changes, but who may see it does, so each use is checked again.
     const etag = `"${params.key}-${query.size}"`;
     const unchanged = request.headers["if-none-match"] === etag;
-    const photo = await findPhoto(db, viewer, params.key, unchanged ? "none" : query.size);
-    if (!photo) throw notFound("photo");
+    const photo = await findPhoto(db, viewer, params.key, unchanged ? "none" : query.size).then(orNotFound("photo"));
     response.set({ ETag: etag, "Cache-Control": photo.isPublic ? "private, no-cache" : "no-store" });
     if (unchanged) response.writeHead(304).end();
     else

@@ -1,5 +1,5 @@
-import { conflict, notFound } from "../http/refusals.js";
-import { queueMail } from "../mail/outbox.js";
+import { conflict, notFound, orNotFound } from "../http/refusals.js";
+import { queueMail } from "../mail/queries.js";
 import { reviewMail } from "./mails.js";
 import { applyStandingCorrections, recordCorrection } from "./queries/categories.js";
 import { awaitTurnToDecide, findLogEntry, insertDecision, markUndone } from "./queries/decisions.js";
@@ -38,11 +38,7 @@ async function settleReports(tx, moderator, action, target) {
   return decision;
 }
 
-async function requireEvent(tx, id) {
-  const event = await lockEvent(tx, id);
-  if (!event) throw notFound("event");
-  return event;
-}
+const requireEvent = (tx, id) => lockEvent(tx, id).then(orNotFound("event"));
 
 /** What a moderator can decide. Each resolves to its entry in the log. */
 export function createDecisions({ db, settings }) {
@@ -84,8 +80,7 @@ export function createDecisions({ db, settings }) {
 
     settleReport: (moderator, reportId, action) =>
       inTurn(async (tx) => {
-        const target = await findReportedTarget(tx, reportId);
-        if (!target) throw notFound("report");
+        const target = await findReportedTarget(tx, reportId).then(orNotFound("report"));
         if (!target.awaitsReview) throw alreadyDecided("decided on this report");
         refuseImpossible(moderator, action, target);
         return settleReports(tx, moderator, action, target);

@@ -1,6 +1,6 @@
 import { MINUTE } from "../../domain/time.js";
 import { every } from "../jobs/schedules.js";
-import { queueMailToModerators } from "../mail/outbox.js";
+import { queueMailToModerators } from "../mail/queries.js";
 import { waitingMail } from "./mails.js";
 import { countWaiting, markWaitingAsTold } from "./queries/waiting.js";
 

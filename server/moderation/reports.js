@@ -2,7 +2,7 @@ import { REPORTED_MESSAGE_COUNT, TARGET_NOUNS } from "../../domain/moderation.js
 import { listLastMessages } from "../chat/queries/messages.js";
 import { lockName } from "../db/locks.js";
 import { toPage } from "../http/paging.js";
-import { conflict, invalid, notFound } from "../http/refusals.js";
+import { conflict, invalid, notFound, orNotFound } from "../http/refusals.js";
 import { holdPeople } from "./queries/people.js";
 import {
   amendReport,
@@ -16,8 +16,7 @@ import { findTarget, findThreadBetween } from "./queries/targets.js";
 
 async function requireReportable(tx, reporter, input) {
   const noun = TARGET_NOUNS[input.targetType];
-  const target = await findTarget(tx, reporter, input);
-  if (!target) throw notFound(noun);
+  const target = await findTarget(tx, reporter, input).then(orNotFound(noun));
   if (!target.authorId) throw invalid({ targetId: "Only events that students submitted can be reported." });
   if (target.authorId === reporter.id) throw invalid({ targetId: "You can’t report yourself or your own posts." });
 

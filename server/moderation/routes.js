@@ -2,7 +2,7 @@ import * as z from "zod";
 import { id } from "../../domain/schemas/fields.js";
 import { reportSchema } from "../../domain/schemas/moderation.js";
 import { wholeList } from "../http/paging.js";
-import { invalid, notFound } from "../http/refusals.js";
+import { invalid, orNotFound } from "../http/refusals.js";
 import { moderatorRoutes } from "./moderatorRoutes.js";
 import { deleteBlock, insertBlock, listBlocks } from "./queries/blocks.js";
 import { fileReport } from "./reports.js";
@@ -38,9 +38,7 @@ export function moderationRoutes(context) {
       status: 201,
       async handle({ viewer, body }) {
         if (body.blockedId === viewer.id) throw invalid({ blockedId: "You can’t block yourself." });
-        const block = await insertBlock(db, viewer.id, body.blockedId);
-        if (!block) throw notFound("person");
-        return block;
+        return insertBlock(db, viewer.id, body.blockedId).then(orNotFound("person"));
       },
     },
     {

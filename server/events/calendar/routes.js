@@ -2,7 +2,7 @@ import * as z from "zod";
 import { id } from "../../../domain/schemas/fields.js";
 import { DAY } from "../../../domain/time.js";
 import { newToken } from "../../access/secrets.js";
-import { notFound } from "../../http/refusals.js";
+import { orNotFound } from "../../http/refusals.js";
 import { findEvent } from "../queries.js";
 import { listSavedEvents } from "../saves/queries.js";
 import { deleteFeed, findFeed, findFeedReader, replaceFeed } from "./queries.js";
@@ -26,8 +26,7 @@ export const calendarRoutes = ({ db, settings }) => [
     params: z.object({ id }),
     produces: CALENDAR_TYPE,
     async handle({ viewer, params, response }) {
-      const event = await findEvent(db, viewer, params.id);
-      if (!event) throw notFound("event");
+      const event = await findEvent(db, viewer, params.id).then(orNotFound("event"));
       sendCalendar(response, toCalendar([event], settings));
     },
   },
@@ -67,8 +66,7 @@ export const calendarRoutes = ({ db, settings }) => [
     params: z.object({ token: z.string().max(100) }),
     produces: CALENDAR_TYPE,
     async handle({ params, response }) {
-      const reader = await findFeedReader(db, params.token);
-      if (!reader) throw notFound("calendar");
+      const reader = await findFeedReader(db, params.token).then(orNotFound("calendar"));
       const events = await listSavedEvents(db, reader, {
         from: new Date(Date.now() - FEED_HISTORY),
         limit: FEED_LIMIT,

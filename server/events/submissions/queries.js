@@ -4,9 +4,6 @@ import { empty, sql } from "../../db/index.js";
 import { searchVector } from "../../db/search.js";
 import { eventColumns } from "../columns.js";
 
-/** Makes one person's submissions take turns until the transaction ends. */
-export const lockSubmitter = (tx, userId) => tx.run(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
-
 /** How many of a person's submissions wait for review, and the id of the one already sent with `clientId`. */
 export const submissionsSoFar = (db, userId, clientId = null) =>
   db.row(sql`

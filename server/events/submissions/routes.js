@@ -3,22 +3,16 @@ import { MAX_PENDING_SUBMISSIONS } from "../../../domain/events.js";
 import { submissionSchema } from "../../../domain/schemas/events.js";
 import { id, instant } from "../../../domain/schemas/fields.js";
 import { createWordFilter } from "../../access/blockedWords.js";
+import { inTurn } from "../../access/inTurn.js";
 import { pageQuery, toPage } from "../../http/paging.js";
-import { conflict, forbidden, notFound } from "../../http/refusals.js";
+import { conflict, forbidden, orNotFound } from "../../http/refusals.js";
 import { attachPhotos } from "../../media/queries.js";
 import { findEvent } from "../queries.js";
-import {
-  deletePendingSubmission,
-  insertSubmission,
-  listSubmissions,
-  lockSubmitter,
-  submissionsSoFar,
-} from "./queries.js";
+import { deletePendingSubmission, insertSubmission, listSubmissions, submissionsSoFar } from "./queries.js";
 
 const TOO_MANY = `You already have ${MAX_PENDING_SUBMISSIONS} events waiting for review. Withdraw one or wait for a decision.`;
 
 async function submit(tx, viewer, submission) {
-  await lockSubmitter(tx, viewer.id);
   const { pending, repeatedId } = await submissionsSoFar(tx, viewer.id, submission.clientId);
   if (repeatedId) return findEvent(tx, viewer, repeatedId);
   if (pending >= MAX_PENDING_SUBMISSIONS) throw conflict("too_many_pending", TOO_MANY);
@@ -30,8 +24,7 @@ async function submit(tx, viewer, submission) {
 
 async function withdraw(db, viewer, eventId) {
   if (await deletePendingSubmission(db, viewer.id, eventId)) return;
-  const event = await findEvent(db, viewer, eventId);
-  if (!event) throw notFound("event");
+  const event = await findEvent(db, viewer, eventId).then(orNotFound("event"));
   if (event.submitterId !== viewer.id) throw forbidden("Only the person who submitted an event can withdraw it.");
   throw conflict("already_reviewed", "This event has already been reviewed, so it can’t be withdrawn.");
 }
@@ -49,7 +42,7 @@ export function submissionRoutes({ db, settings }) {
       body: submissionSchema,
       handle({ viewer, body }) {
         refuseBlockedWords({ title: body.title, description: body.description, location: body.location });
-        return db.transaction((tx) => submit(tx, viewer, body));
+        return inTurn(db, viewer, (tx) => submit(tx, viewer, body));
       },
     },
     {

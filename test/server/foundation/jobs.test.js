@@ -5,7 +5,7 @@ import { sql } from "../../../server/db/index.js";
 import { listJobStates } from "../../../server/jobs/queries.js";
 import { runJob } from "../../../server/jobs/runJob.js";
 import { dailyAt } from "../../../server/jobs/schedules.js";
-import { queueMail } from "../../../server/mail/outbox.js";
+import { queueMail } from "../../../server/mail/queries.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();

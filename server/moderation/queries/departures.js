@@ -1,6 +1,6 @@
 // Deleting an account escapes neither a ban nor a report: both follow the hash of its address to the next account.
-import { sql } from "../db/index.js";
-import { awaitTurnToDecide } from "./queries/decisions.js";
+import { sql } from "../../db/index.js";
+import { awaitTurnToDecide } from "./decisions.js";
 
 const CASE_TABLES = [sql`reports`, sql`decisions`];
 
