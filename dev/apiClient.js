@@ -1,3 +1,5 @@
+import assert from "node:assert/strict";
+
 /** Calls the API as one person, or as a guest without a token. Every call resolves to `{ status, headers, body }`. */
 export function apiClient(url, token) {
   async function call(method, path, content, headers = {}) {
@@ -29,4 +31,11 @@ export function apiClient(url, token) {
       return call("POST", "/media", form);
     },
   };
+}
+
+/** The body of a call that must succeed. */
+export async function accepted(call) {
+  const { status, body } = await call;
+  assert.ok(status < 300, `${status} ${body.error?.message}`);
+  return body;
 }

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
+import { accepted } from "../apiClient.js";
 
 const CLOSE_UPS = [
   { left: 240, top: 150, width: 720, height: 540 },
@@ -18,13 +19,9 @@ export async function seedListings(cast) {
   const listings = [];
   for (const { by, picture, photos = 1, later, ...fields } of samples.reverse()) {
     const account = cast[by];
-    const posted = await account.post("/listings", {
-      ...fields,
-      photoKeys: await uploadPhotos(account, picture, photos),
-    });
-    if (posted.status !== 201) throw new Error(`"${fields.title}" was refused. ${posted.body.error.message}`);
-    const { body } = later ? await account.patch(`/listings/${posted.body.id}`, later) : posted;
-    listings.unshift(body);
+    const photoKeys = await uploadPhotos(account, picture, photos);
+    const posted = await accepted(account.post("/listings", { ...fields, photoKeys }));
+    listings.unshift(later ? await accepted(account.patch(`/listings/${posted.id}`, later)) : posted);
   }
   return listings;
 }

@@ -1,4 +1,5 @@
 import { addDays, campusDate, campusInstant } from "../../domain/time.js";
+import { accepted } from "../apiClient.js";
 
 const ANNOUNCEMENTS = [
   {
@@ -25,30 +26,28 @@ const PENDING_EVENT = {
   location: "Racks behind the Student Union",
 };
 
-async function post(account, path, content) {
-  const { status, body } = await account.post(path, content);
-  if (status >= 400) throw new Error(`POST ${path} was refused. ${body.error.message}`);
-  return body;
-}
-
 export async function seedModeration({ student, seller, moderator }, listings) {
   const { timeZone } = (await student.get("/campus")).body;
   const inDays = (days, clock) => campusInstant(addDays(campusDate(Date.now(), timeZone), days), clock, timeZone);
 
-  for (const announcement of ANNOUNCEMENTS) await post(moderator, "/moderation/announcements", announcement);
+  for (const announcement of ANNOUNCEMENTS) await accepted(moderator.post("/moderation/announcements", announcement));
 
-  const approved = await post(seller, "/events", {
-    ...APPROVED_EVENT,
-    start: inDays(1, "18:30"),
-    end: inDays(1, "20:30"),
-  });
-  await post(moderator, `/moderation/events/${approved.id}/approve`);
-  await post(student, "/events", { ...PENDING_EVENT, start: inDays(4, "14:00"), end: inDays(4, "17:00") });
+  const approved = await accepted(
+    seller.post("/events", {
+      ...APPROVED_EVENT,
+      start: inDays(1, "18:30"),
+      end: inDays(1, "20:30"),
+    }),
+  );
+  await accepted(moderator.post(`/moderation/events/${approved.id}/approve`));
+  await accepted(student.post("/events", { ...PENDING_EVENT, start: inDays(4, "14:00"), end: inDays(4, "17:00") }));
 
-  await post(student, "/reports", {
-    targetType: "listing",
-    targetId: listings.find(({ category, sellerId }) => category === "tickets" && sellerId !== student.id).id,
-    reason: "scam",
-    note: "Asked me to pay up front and would not meet on campus.",
-  });
+  await accepted(
+    student.post("/reports", {
+      targetType: "listing",
+      targetId: listings.find(({ category, sellerId }) => category === "tickets" && sellerId !== student.id).id,
+      reason: "scam",
+      note: "Asked me to pay up front and would not meet on campus.",
+    }),
+  );
 }

@@ -1,14 +1,16 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { accepted } from "../../dev/apiClient.js";
 import { startInbox } from "../../dev/inbox.js";
 import { sql } from "../../server/db/index.js";
+import { everyItem, refusal } from "../support/calls.js";
 import { startLiveConversation, storedBodies } from "../support/chat.js";
 import { signInByMail } from "../support/codes.js";
 import { submission } from "../support/events.js";
 import { eventually } from "../support/eventually.js";
 import { calendar, startPublisher, vevent } from "../support/feeds.js";
 import { livedInSettings } from "../support/livedInCampus.js";
-import { accepted, everyItem, publishEvent, refusal, submitEvent } from "../support/moderation.js";
+import { publishEvent, submitEvent } from "../support/moderation.js";
 import { asTestServer, createDeployment, isLongForm, withoutPostgres } from "./support/deployment.js";
 
 const publisher = await startPublisher();

@@ -10,13 +10,13 @@ import { sampleSettings } from "../../dev/campus/settings.js";
 import { startInbox } from "../../dev/inbox.js";
 import { TEST_LOGINS } from "../../dev/logins.js";
 import { openPhone } from "../support/browser.js";
+import { everyItem } from "../support/calls.js";
 import { ensureChromium, launchBrowser } from "../support/chromium.js";
 import { signInByMail } from "../support/codes.js";
 import { runCommand, scratchFolder, spawnServer } from "../support/command.js";
 import { eventually } from "../support/eventually.js";
 import { calendar, startPublisher, vevent } from "../support/feeds.js";
 import { sell } from "../support/market.js";
-import { everyItem } from "../support/moderation.js";
 import { isLongForm } from "./support/deployment.js";
 
 const ROOT = new URL("../..", import.meta.url);

@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { accepted } from "../../dev/apiClient.js";
 import { signInCodeOf } from "../../dev/inbox.js";
 import { hashSecret } from "../../server/access/secrets.js";
 import { sql } from "../../server/db/index.js";
+import { everyItem, refusal } from "../support/calls.js";
 import { connectAs, storedBodies } from "../support/chat.js";
 import { startPublisher } from "../support/feeds.js";
 import { livedInSettings, tryEveryFeature } from "../support/livedInCampus.js";
-import { accepted, everyItem, refusal } from "../support/moderation.js";
 import { tablesHolding } from "../support/searchDatabase.js";
 import { startTestServer } from "../support/server.js";
 import { asTestServer, createDeployment } from "./support/deployment.js";

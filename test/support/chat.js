@@ -38,11 +38,6 @@ export async function storedBodies(account, thread, query = "") {
   return body.items.map((message) => message.body);
 }
 
-export const block = (db, blocker, blocked) =>
-  db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${blocker.id}, ${blocked.id})`);
-
-export const ban = (db, account) => db.run(sql`UPDATE users SET banned = true WHERE id = ${account.id}`);
-
 /** Fills an empty thread with "Message 1" from the buyer, "Message 2" from the seller, and so on. */
 export const fillThread = (db, thread, count) =>
   db.run(sql`

@@ -1,10 +1,11 @@
 // A campus on which every feature has been used, so that every table has rows.
+import { accepted } from "../../dev/apiClient.js";
 import { connectToChat } from "../../dev/chatClient.js";
 import { addModerator } from "../../server/account/moderators.js";
 import { latestCode, receiveCode, signInByMail } from "./codes.js";
 import { calendar, vevent } from "./feeds.js";
 import { sell, uploadPhoto } from "./market.js";
-import { accepted, publishEvent, report, reportAndDecide, submitEvent, undo } from "./moderation.js";
+import { publishEvent, report, reportAndDecide, submitEvent, undo } from "./moderation.js";
 
 const AWKWARD = `"quoted" \\N \\x00 {a,b} NULL\ttab\nline \u2028 é 🔔 '; --`;
 

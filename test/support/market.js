@@ -1,4 +1,5 @@
-import { accepted, everyItem } from "./moderation.js";
+import { accepted } from "../../dev/apiClient.js";
+import { everyItem } from "./calls.js";
 import { flatImage } from "./photos.js";
 
 export const plainPhoto = (color) => flatImage(64, 48, color).jpeg().toBuffer();

@@ -1,29 +1,9 @@
-import assert from "node:assert/strict";
+import { accepted } from "../../dev/apiClient.js";
+import { sql } from "../../server/db/index.js";
+import { everyItem } from "./calls.js";
 import { submission } from "./events.js";
 
-/** The body of a call that must succeed. */
-export async function accepted(call) {
-  const { status, body } = await call;
-  assert.ok(status < 300, `${status} ${body.error?.message}`);
-  return body;
-}
-
-/** The status and code of a refused call, such as "409 already_decided". */
-export async function refusal(call) {
-  const { status, body } = await call;
-  return `${status} ${body.error?.code}`;
-}
-
-/** Every item of a list, through all its pages. */
-export async function everyItem(client, path) {
-  const items = [];
-  for (let cursor = ""; cursor !== null;) {
-    const page = await accepted(client.get(`${path}${path.includes("?") ? "&" : "?"}cursor=${cursor}`));
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return items;
-}
+export { accepted, everyItem };
 
 export const report = (reporter, targetType, target, fields) =>
   reporter.post("/reports", { targetType, targetId: target.id, reason: "scam", ...fields });
@@ -46,3 +26,8 @@ export const undo = (moderator, decision) => moderator.post(`/moderation/log/${d
 
 export const openReportsOn = async (moderator, target) =>
   (await everyItem(moderator, "/moderation/reports")).filter(({ targetId }) => targetId === target.id);
+
+export const block = (db, blocker, blocked) =>
+  db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${blocker.id}, ${blocked.id})`);
+
+export const ban = (db, account) => db.run(sql`UPDATE users SET banned = true WHERE id = ${account.id}`);

@@ -9,6 +9,12 @@ import { parseSettings } from "../../server/settings/index.js";
 import { testSettings } from "./campus.js";
 import { createTestDatabase } from "./database.js";
 
+/** Returns `signUp`, which makes a signed-in account that calls the API: `signUp("Ada", { role: "moderator" })`. */
+export const signUpAt =
+  (server) =>
+  (displayName = "Test Student", account = {}) =>
+    actAs(server, { email: `s${randomBytes(6).toString("hex")}@example.edu`, displayName, ...account });
+
 /**
  * The real server in this process, on an empty database and with a real SMTP inbox. Jobs run only through `runJob`.
  * Pass another server's `database` to start a second one beside it on PostgreSQL.
@@ -34,12 +40,7 @@ export async function startTestServer({ settings, database: sharedDatabase, envi
     inbox,
     logLines,
     guest: apiClient(url),
-
-    /** A new signed-in account that calls the API, such as `signUp("Ada", { role: "moderator" })`. */
-    signUp(displayName = "Test Student", account = {}) {
-      const email = `s${randomBytes(6).toString("hex")}@example.edu`;
-      return actAs({ db: context.db, url }, { email, displayName, ...account });
-    },
+    signUp: signUpAt({ db: context.db, url }),
 
     async runJob(name) {
       const job = allJobs(context).find((candidate) => candidate.name === name);

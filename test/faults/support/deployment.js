@@ -1,13 +1,12 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { apiClient } from "../../../dev/apiClient.js";
 import { startInbox } from "../../../dev/inbox.js";
-import { actAs } from "../../../dev/logins.js";
 import { openDatabase, sql } from "../../../server/db/index.js";
 import { readHost } from "../../../server/settings/host.js";
 import { scratchFolder, spawnServer, writeSettingsFile } from "../../support/command.js";
 import { eventually } from "../../support/eventually.js";
 import { postgresIsInstalled, startPostgres } from "../../support/postgres.js";
+import { signUpAt } from "../../support/server.js";
 
 /** Set by `npm run test:long`. */
 export const isLongForm = Boolean(process.env.LONG_TESTS);
@@ -46,8 +45,7 @@ export async function asTestServer(deployment, url) {
     db,
     inbox: deployment.inbox,
     guest: apiClient(url),
-    signUp: (displayName = "Test Student", account = {}) =>
-      actAs({ db, url }, { email: `${randomUUID()}@example.edu`, displayName, ...account }),
+    signUp: signUpAt({ db, url }),
 
     /** Makes a job due, and waits until a process has run it. */
     async runJob(name) {

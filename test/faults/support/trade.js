@@ -1,12 +1,12 @@
 // One sale from sign-up to report, as mixed writes, and what the database must hold once all of them are confirmed.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { apiClient } from "../../../dev/apiClient.js";
+import { accepted, apiClient } from "../../../dev/apiClient.js";
 import { connectToChat } from "../../../dev/chatClient.js";
 import { sql } from "../../../server/db/index.js";
 import { signInByMail } from "../../support/codes.js";
 import { sell, uploadPhoto } from "../../support/market.js";
-import { accepted, report, submitEvent } from "../../support/moderation.js";
+import { report, submitEvent } from "../../support/moderation.js";
 
 const LINES = ["Still there?", "Yes", "Noon?", "See you"];
 

@@ -70,7 +70,7 @@ export class CampusModel {
     if (["approve", "reject"].includes(decision.action)) decision.target.status = "pending";
   }
 
-  /** Unless it is banned or has open reports against it, nothing ties the address to its past any more. */
+  /** Only a ban or an open report still ties an address to its past. */
   deleteAccount(account) {
     account.deleted = true;
     const isAbout = ({ address }) => address === account.address;

@@ -1,10 +1,10 @@
 // Compares all that one viewer is shown with what the model says they may see.
 import assert from "node:assert/strict";
+import { accepted } from "../../../dev/apiClient.js";
 import { campusDate } from "../../../domain/time.js";
 import { eventPreviews } from "../../../server/events/previews.js";
 import { marketPreviews } from "../../../server/market/previews.js";
 import { TEST_CAMPUS } from "../../support/campus.js";
-import { accepted } from "../../support/moderation.js";
 
 const idsOf = (things) => things.map(({ id }) => id).sort();
 const ofType = (type, posts) => posts.filter((post) => post.type === type);

@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { apiClient } from "../../../dev/apiClient.js";
+import { accepted, apiClient } from "../../../dev/apiClient.js";
 import { campusDate, SECOND } from "../../../domain/time.js";
 import { TEST_CAMPUS } from "../../support/campus.js";
 import { postgresUrl } from "../../support/database.js";
 import { eventually } from "../../support/eventually.js";
 import { sell } from "../../support/market.js";
-import { accepted, publishEvent, report, reportAndDecide } from "../../support/moderation.js";
+import { publishEvent, report, reportAndDecide } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();
@@ -41,6 +41,15 @@ const SUBJECTS = {
 };
 
 const block = ({ reader, author }) => accepted(reader.post("/blocks", { blockedId: author.id }));
+
+test("a page that shows whom its reader has blocked stays out of the browser's cache", async () => {
+  const [author, reader] = [await server.signUp(), await server.signUp()];
+  await sell(author);
+  const policy = async () => (await reader.get("/listings")).headers.get("Cache-Control");
+  assert.equal(await policy(), "private, no-cache");
+  await block({ reader, author });
+  assert.equal(await policy(), "no-store");
+});
 
 const CHANGES = [
   ["listing", "a block", block],

@@ -2,11 +2,12 @@
 // it in the model. It resolves to whether it was allowed. `pick(list)` chooses at random, and ends a move that has
 // nothing to choose from.
 import assert from "node:assert/strict";
+import { accepted } from "../../../dev/apiClient.js";
 import { connectToChat } from "../../../dev/chatClient.js";
 import { signInByMail } from "../../support/codes.js";
 import { inHours } from "../../support/events.js";
 import { sell, uploadPhoto } from "../../support/market.js";
-import { accepted, report, submitEvent, undo } from "../../support/moderation.js";
+import { report, submitEvent, undo } from "../../support/moderation.js";
 
 // An event that ran over midnight could belong to two months.
 const NEXT_WEEK = inHours(7 * 24).slice(0, 10);

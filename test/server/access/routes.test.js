@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { allRoutes } from "../../../server/app.js";
-import { ban } from "../../support/chat.js";
+import { ban } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 import { CALLERS, ROUTE_TABLE } from "./routeTable.js";
 import { stageCall } from "./stageCall.js";

@@ -1,10 +1,11 @@
 // What a call needs in its path or body. Things belong to the scene's `student`, whoever the `caller` is.
 import { randomUUID } from "node:crypto";
+import { accepted } from "../../../dev/apiClient.js";
 import { sql } from "../../../server/db/index.js";
 import { latestCode, receiveCode } from "../../support/codes.js";
 import { addEvent } from "../../support/events.js";
 import { listingBody, plainPhoto, sell, uploadPhoto } from "../../support/market.js";
-import { accepted, report, reportAndDecide, submitEvent } from "../../support/moderation.js";
+import { report, reportAndDecide, submitEvent } from "../../support/moderation.js";
 
 const idOf = async (thing) => (await thing).id;
 const accountOf = ({ caller, student }) => (caller.token ? caller : student);

@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { accepted } from "../../../dev/apiClient.js";
 import { hashSecret } from "../../../server/access/secrets.js";
 import { connectAs, storedBodies } from "../../support/chat.js";
 import { latestCode, receiveCode, signInByMail } from "../../support/codes.js";
 import { addEvent, submission } from "../../support/events.js";
 import { sell, uploadPhoto } from "../../support/market.js";
+import { report } from "../../support/moderation.js";
 import { tablesHolding } from "../../support/searchDatabase.js";
 import { startTestServer } from "../../support/server.js";
 
@@ -13,14 +15,7 @@ after(server.close);
 const neighbor = await server.signUp("Nia Neighbor");
 const moderator = await server.signUp("Mod", { role: "moderator" });
 
-async function accepted(call) {
-  const { status, body } = await call;
-  assert.ok(status < 300, body.error?.message);
-  return body;
-}
-
-const report = (reporter, targetType, { id }, more) =>
-  accepted(reporter.post("/reports", { targetType, targetId: id, reason: "scam", ...more }));
+const fileReport = (...call) => accepted(report(...call));
 const decide = ({ id }, action) => accepted(moderator.post(`/moderation/reports/${id}/${action}`, {}));
 const tablesWithHashOf = (email) => tablesHolding(server.db, hashSecret(email));
 
@@ -40,9 +35,9 @@ test("after deletion the whole database holds nothing of the student, and the ot
   await (await connectAs(t, server, neighbor)).say(thread.id, "Still for sale?");
   const socket = await connectAs(t, server, leaver);
   await socket.say(thread.id, "quillon says yes");
-  await decide(await report(neighbor, "listing", listing), "dismiss");
-  await decide(await report(neighbor, "user", leaver, { threadId: thread.id }), "dismiss");
-  const filed = await report(leaver, "user", neighbor, { threadId: thread.id, note: "quillon here" });
+  await decide(await fileReport(neighbor, "listing", listing), "dismiss");
+  await decide(await fileReport(neighbor, "user", leaver, { threadId: thread.id }), "dismiss");
+  const filed = await fileReport(leaver, "user", neighbor, { threadId: thread.id, note: "quillon here" });
   const unusedCode = await receiveCode(server, leaver.email);
 
   const traces = [leaver.id, leaver.email, hashSecret(leaver.email), "5555550177", "uillon", photoKey];
@@ -74,7 +69,7 @@ test("a banned student can sign in, sign out and delete the account, and comes b
 
 async function fleeReport() {
   const seller = await server.signUp();
-  const filed = await report(neighbor, "listing", await sell(seller));
+  const filed = await fileReport(neighbor, "listing", await sell(seller));
   await accepted(seller.delete("/me"));
   return { email: seller.email, filed };
 }

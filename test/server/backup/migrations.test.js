@@ -6,12 +6,12 @@ import { backUp } from "../../../server/backup/backUp.js";
 import { sql } from "../../../server/db/index.js";
 import { migrate } from "../../../server/db/migrate.js";
 import { KEPT_BACKUPS, withDatabase } from "../../support/backups.js";
+import { everyItem } from "../../support/calls.js";
 import { storedBodies } from "../../support/chat.js";
 import { signInByMail } from "../../support/codes.js";
 import { runCommand, scratchFolder, writeSettingsFile } from "../../support/command.js";
 import { createTestDatabase } from "../../support/database.js";
 import { gridTitles } from "../../support/market.js";
-import { everyItem } from "../../support/moderation.js";
 import { lookAt } from "../../support/photos.js";
 import { startTestServer } from "../../support/server.js";
 

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { sql } from "../../../server/db/index.js";
-import { ban, block, listForSale, startLiveConversation } from "../../support/chat.js";
+import { listForSale, startLiveConversation } from "../../support/chat.js";
+import { ban, block } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { accepted } from "../../../dev/apiClient.js";
 import { openChatSocket } from "../../../dev/chatClient.js";
 import { CLOSE_CODES, FRAME_MAX_BYTES } from "../../../domain/chat.js";
 import { createSession } from "../../../server/access/sessions.js";
@@ -8,14 +9,13 @@ import { SOCKETS_PER_PERSON } from "../../../server/chat/switchboard.js";
 import { isMissingReference } from "../../../server/db/errors.js";
 import { sql } from "../../../server/db/index.js";
 import {
-  block,
   connectAs,
   messagesHeardBy,
   startConversation,
   startLiveConversation,
   storedBodies,
 } from "../../support/chat.js";
-import { accepted, reportAndDecide, undo } from "../../support/moderation.js";
+import { block, reportAndDecide, undo } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { sql } from "../../../server/db/index.js";
-import { ban, block, listForSale, startConversation, startLiveConversation, storedBodies } from "../../support/chat.js";
+import { listForSale, startConversation, startLiveConversation, storedBodies } from "../../support/chat.js";
+import { ban, block } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();

@@ -7,9 +7,11 @@ import { PICTURE_TYPES } from "../../../domain/categories.js";
 import { campusMidnight, HOUR } from "../../../domain/time.js";
 import { sql } from "../../../server/db/index.js";
 import { eventPreviews } from "../../../server/events/previews.js";
+import { everyItem } from "../../support/calls.js";
 import { TEST_CAMPUS } from "../../support/campus.js";
 import { scratchFolder } from "../../support/command.js";
 import { addEvent, inHours } from "../../support/events.js";
+import { block } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const picturesFolder = scratchFolder();
@@ -60,13 +62,7 @@ test("categories join by OR, and search finds a running event by a prefix, witho
 test("pages give every event once, even when they start together", async () => {
   const start = inHours(5);
   const ids = await Promise.all([..."abcde"].map((title) => addEvent(db, { title, start })));
-  const seen = [];
-  let cursor = "";
-  do {
-    const { body } = await guest.get(`/events?limit=2&cursor=${cursor}`);
-    seen.push(...body.items.map((event) => event.id));
-    cursor = body.nextCursor;
-  } while (cursor);
+  const seen = (await everyItem(guest, "/events?limit=2")).map((event) => event.id);
   assert.deepEqual(seen, ids.sort());
 });
 
@@ -101,7 +97,7 @@ test("a block hides that student's events from the blocker alone, and no importe
     source_type: "user",
     submitter_id: author.id,
   });
-  await db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${reader.id}, ${author.id})`);
+  await block(db, reader, author);
 
   const [{ month }] = (await guest.get("/events/months")).body.items;
   for (const path of ["/events", `/events/months/${month}`]) {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { sql } from "../../../server/db/index.js";
+import { everyItem } from "../../support/calls.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();
@@ -40,12 +41,7 @@ test("an unchanged list answers 304, and a change shows at once", async () => {
 
 test("paging gives every item once, compressed when long", async () => {
   for (const title of ["Second", "Third", "Fourth", "Fifth"]) await announce(title);
-  const titles = [];
-  for (let cursor = ""; cursor !== null;) {
-    const { body } = await server.guest.get(`/announcements?limit=2&cursor=${cursor}`);
-    titles.push(...body.items.map((item) => item.title));
-    cursor = body.nextCursor;
-  }
+  const titles = (await everyItem(server.guest, "/announcements?limit=2")).map(({ title }) => title);
   assert.deepEqual(titles.toSorted(), ["Fifth", "First", "Fourth", "Second", "Third"]);
   assert.equal((await server.guest.get("/announcements")).headers.get("Content-Encoding"), "gzip");
 });

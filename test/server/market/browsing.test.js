@@ -5,6 +5,7 @@ import { filterListings } from "../../../domain/listingSearch.js";
 import { sql } from "../../../server/db/index.js";
 import { MANY_MATCHES } from "../../../server/market/gridQueries.js";
 import { gridTitles, sell } from "../../support/market.js";
+import { ban, block } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();
@@ -129,10 +130,10 @@ test("a cached grid shows a block to the blocker and a ban to everyone, at once"
   const both = ["From Ada", "From Ben"];
   assert.deepEqual(await seen(), [both, both, both]);
 
-  await db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${ben.id}, ${ada.id})`);
+  await block(db, ben, ada);
   assert.deepEqual(await seen(), [both, both, ["From Ben"]]);
   assert.equal((await ben.get(`/listings/${id}`)).status, 404);
-  await db.run(sql`UPDATE users SET banned = true WHERE id = ${ben.id}`);
+  await ban(db, ben);
   assert.deepEqual(await seen(), [["From Ada"], ["From Ada"], []]);
 });
 

@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import { sql } from "../../../server/db/index.js";
 import { marketPreviews } from "../../../server/market/previews.js";
 import { gridTitles, listingBody, sell, uploadPhoto } from "../../support/market.js";
+import { ban, block } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer({ settings: { blockedWords: ["fake id"] } });
@@ -143,7 +144,7 @@ test("photos are reordered, replaced, and go with the listing, whose threads clo
   assert.equal((await ben.get(`/threads/${thread.id}`)).body.closed, true);
 });
 
-test("the owner of a hidden listing can see and delete it, not edit it", async () => {
+test("a hidden listing stays open to its seller, who may only delete it", async () => {
   const ada = await signUp();
   const listing = await sell(ada);
   await db.run(sql`UPDATE listings SET hidden_by_reports = true WHERE id = ${listing.id}`);
@@ -188,10 +189,10 @@ test("a seller's page and the share previews show what a guest may see", async (
   assert.equal((await ofListing(listing.id)).title, "Desk lamp · $15");
   assert.equal((await ofSeller(ada.id)).description, "Desk lamp ($15)");
   assert.equal((await guest.get(`/sellers/${ben.id}`)).status, 404);
-  await db.run(sql`INSERT INTO blocks (blocker_id, blocked_id) VALUES (${ben.id}, ${ada.id})`);
+  await block(db, ben, ada);
   assert.equal((await ben.get(`/sellers/${ada.id}`)).status, 404);
 
-  await db.run(sql`UPDATE users SET banned = true WHERE id = ${ada.id}`);
+  await ban(db, ada);
   assert.equal((await guest.get(`/sellers/${ada.id}`)).status, 404);
   assert.ok(!(await ofListing(listing.id)) && !(await ofSeller(ada.id)));
 });

@@ -109,7 +109,7 @@ test("forty uploads at once all arrive, and neither they nor an abandoned one le
   await eventually(() => assert.deepEqual(waitingUploads(), []));
 });
 
-test("a photo is as visible as what it belongs to, and a cached copy goes as soon as that is hidden", async () => {
+test("a photo follows its listing or event, and a cached copy goes as soon as that is hidden", async () => {
   const key = await uploadPhoto(owner);
   assert.deepEqual(await statusesOf(key), [404, 404, 200, 404]);
   assert.equal((await owner.get(`/media/${key}`)).headers.get("Cache-Control"), "no-store");

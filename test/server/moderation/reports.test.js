@@ -1,20 +1,12 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, describe, test } from "node:test";
+import { accepted } from "../../../dev/apiClient.js";
+import { everyItem, refusal } from "../../support/calls.js";
 import { connectAs } from "../../support/chat.js";
 import { signInByMail } from "../../support/codes.js";
 import { sell } from "../../support/market.js";
-import {
-  accepted,
-  everyItem,
-  openReportsOn,
-  publishEvent,
-  refusal,
-  report,
-  reportAndDecide,
-  submitEvent,
-  undo,
-} from "../../support/moderation.js";
+import { openReportsOn, publishEvent, report, reportAndDecide, submitEvent, undo } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();

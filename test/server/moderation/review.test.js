@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { after, describe, test } from "node:test";
+import { accepted } from "../../../dev/apiClient.js";
 import { sql } from "../../../server/db/index.js";
+import { everyItem, refusal } from "../../support/calls.js";
 import { addEvent, inHours } from "../../support/events.js";
-import { accepted, everyItem, refusal, report, submitEvent, undo } from "../../support/moderation.js";
+import { report, submitEvent, undo } from "../../support/moderation.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer({
@@ -86,7 +88,7 @@ describe("review", () => {
     assert.equal((await accepted(student.get(`/events/${event.id}`))).rejectReason, null);
   });
 
-  test("of two moderators deciding at once, the second is told so and one mail goes", async () => {
+  test("simultaneous decisions give one result, one refusal and one mail", async () => {
     const student = await server.signUp();
     const event = await submitEvent(student);
     const answers = await Promise.all([
