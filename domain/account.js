@@ -4,6 +4,7 @@ export const CODE_TRIES = 5;
 export const CODES_AN_HOUR = 5;
 export const CODES_A_DAY = 20;
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
+export const DELETED_USER_NAME = "Deleted user";
 
 /** One mailbox is one account, however its address is typed. */
 export const foldEmail = (address) =>

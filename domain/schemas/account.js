@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { CODE_LENGTH, DISPLAY_NAME_LENGTH, foldEmail, foldPhone } from "../account.js";
+import { CODE_LENGTH, DELETED_USER_NAME, DISPLAY_NAME_LENGTH, foldEmail, foldPhone } from "../account.js";
 import { id, line } from "./fields.js";
 
 const EMAIL_ERROR = "Enter your campus email address.";
@@ -22,9 +22,16 @@ const code = z
   .overwrite((typed) => typed.replace(/\s/g, ""))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_ERROR);
 
+const lettersOf = (name) =>
+  name
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu, "");
+
 const displayName = line("Display name", DISPLAY_NAME_LENGTH)
   .refine((name) => /[^\s\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u.test(name), "Use a name that people can read.")
-  .refine((name) => !/\w@[\w-]+\.\w/.test(name), "Everyone sees this name, so don’t use an email address.");
+  .refine((name) => !/\w@[\w-]+\.\w/.test(name), "Everyone sees this name, so don’t use an email address.")
+  .refine((name) => lettersOf(name) !== lettersOf(DELETED_USER_NAME), "That name is reserved. Choose another.");
 
 export const emailSchema = z.object({ email });
 export const phoneSchema = z.object({ phone });

@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from "../../../domain/account.js";
 import { listingIsPublished, listingIsVisible, threadIsVisible } from "../../access/visibility.js";
 import { empty, sql } from "../../db/index.js";
 
@@ -28,7 +29,7 @@ const visibleThreads = (viewer) => sql`
     (SELECT count(*) FROM messages WHERE thread_id = threads.id AND unread_by = ${viewer.id}) AS "unreadCount"
   FROM threads WHERE ${threadIsVisible(viewer)}`;
 
-const DELETED_USER = { id: null, displayName: "Deleted user" };
+const DELETED_USER = { id: null, displayName: DELETED_USER_NAME };
 
 const toThread = (row) =>
   row && { ...row, closed: row.closedReason !== null, otherUser: row.otherUser ?? DELETED_USER };

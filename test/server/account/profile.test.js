@@ -28,6 +28,13 @@ test("a student changes their display name and nothing else", async () => {
   assert.deepEqual([displayName, role, email], ["Zoë O’Neil", "student", student.email]);
 });
 
+test("nobody can pose as a deleted account", async () => {
+  const student = await server.signUp();
+  for (const displayName of ["Deleted user", "[DELETED  USER]", "Déleted_user", "De\u200dle\u3164ted user"]) {
+    assert.match((await student.patch("/me", { displayName })).body.error.fields.displayName, /reserved/);
+  }
+});
+
 test("blocked words and phrases match whole, in any case or accent", async () => {
   const student = await server.signUp();
   const complaintAbout = async (displayName) =>
