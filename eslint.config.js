@@ -37,13 +37,18 @@ export default [
   {
     languageOptions: { ecmaVersion: "latest" },
     linterOptions: { reportUnusedDisableDirectives: "error" },
-    settings: { react: { version: "19" } },
+    settings: {
+      react: { version: "19" },
+      // Following imports into packages, and trying file endings that we never use, would take most of the time.
+      "import/ignore": ["node_modules"],
+      "import/resolver": { node: { extensions: [".js", ".jsx"] } },
+    },
     rules: {
       eqeqeq: ["error", "smart"],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
       "import/named": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-cycle": ["error", { disableScc: true }],
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones }],

@@ -58,6 +58,9 @@ if (!asked.every((name) => Object.hasOwn(STAGES, name))) {
 
 ensureInstalled(root);
 ensureInstalled(appFolder);
+const { prepareEmbeddedTemplate } = await import("./support/database.js");
+await prepareEmbeddedTemplate();
+
 const failed = [];
 for (const name of asked) {
   console.log(`\n=== ${name} ===`);
