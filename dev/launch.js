@@ -41,8 +41,10 @@ async function sampleCampus() {
 }
 
 /** A shell that has a real campus's DATABASE_URL or SMTP_URL must not send sample data and test logins there. */
-export const localHost = ({ PORT, HOST, DATA_DIR }, { dataDir, inbox }) =>
-  readHost({ PORT, HOST, DATA_DIR: DATA_DIR || dataDir, SMTP_URL: inbox.smtpUrl });
+export function localHost({ PORT, HOST, DATA_DIR, SMTP_URL }, { dataDir, inbox }) {
+  const host = readHost({ PORT, HOST, SMTP_URL, DATA_DIR: DATA_DIR || dataDir });
+  return host.smtpUrl && isLoopback(host.smtpUrl) ? host : { ...host, smtpUrl: inbox.smtpUrl };
+}
 
 /** Serves the sample campus, or the one in `settingsFile`, with a local inbox and the test logins. */
 export async function launch(settingsFile) {
@@ -64,7 +66,7 @@ export async function launch(settingsFile) {
   console.log(`
 Belltower for ${settings.campus.name}
   App and API   ${url}
-  Local inbox   ${await startInboxPage(inbox)}
+  Local inbox   ${host.smtpUrl === inbox.smtpUrl ? await startInboxPage(inbox) : "your own, at SMTP_URL"}
   DATA_DIR      ${host.dataDir}
 
 Test logins (each gets its code in the local inbox)

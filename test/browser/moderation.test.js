@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
+import { accepted } from "../../dev/apiClient.js";
 import { sql } from "../../server/db/index.js";
 import { assertAccessible, launchBrowser, openPhone } from "../support/browser.js";
+import { everyItem } from "../support/calls.js";
 import { connectAs } from "../support/chat.js";
 import { eventually } from "../support/eventually.js";
 import { gridTitles, sell, uploadPhoto } from "../support/market.js";
-import { accepted, everyItem, report, submitEvent } from "../support/moderation.js";
+import { report, submitEvent } from "../support/moderation.js";
 import { startTestServer } from "../support/server.js";
 import { signInAs, signInThroughScreen } from "../support/signIn.js";
 

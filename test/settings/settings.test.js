@@ -71,10 +71,12 @@ test("a command for a public campus does not fall back on an embedded database t
   assert.deepEqual(readdirSync(cwd), ["belltower.json"]);
 });
 
-test("npm start keeps to its own database and inbox, whatever the shell has set", () => {
+test("npm start keeps to its own database and a local inbox, whatever the shell has set", () => {
   const shell = { PORT: "0", DATABASE_URL: "postgres://real", SMTP_URL: "smtp://real", DATA_DIR: "" };
   const host = localHost(shell, { dataDir: "sample", inbox: { smtpUrl: "smtp://inbox" } });
   assert.deepEqual([host.port, host.databaseUrl, host.dataDir, host.smtpUrl], [0, undefined, "sample", "smtp://inbox"]);
+  const catcher = "smtp://127.0.0.1:1025";
+  assert.equal(localHost({ SMTP_URL: catcher }, { dataDir: "sample", inbox: {} }).smtpUrl, catcher);
 });
 
 test("a bad variable is named without its secret", () => {

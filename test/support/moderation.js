@@ -3,8 +3,6 @@ import { sql } from "../../server/db/index.js";
 import { everyItem } from "./calls.js";
 import { submission } from "./events.js";
 
-export { accepted, everyItem };
-
 export const report = (reporter, targetType, target, fields) =>
   reporter.post("/reports", { targetType, targetId: target.id, reason: "scam", ...fields });
 
