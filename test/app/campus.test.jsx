@@ -51,3 +51,13 @@ test("the back button closes the sheet without calling", async () => {
   expect(screen.queryByText("Call 911?")).toBeNull();
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
+
+test("a screen reader cannot reach behind an open sheet", async () => {
+  const contact = () => screen.queryByRole("button", { name: /Call Campus public safety/ });
+  await renderApp("campus");
+  await press("Call 911");
+  await screen.findByText("Call 911?");
+  expect(contact()).toBeNull();
+  await press("Cancel");
+  expect(contact()).toBeVisible();
+});

@@ -19,7 +19,7 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 jest.mock("@gorhom/bottom-sheet", () => {
   const { Platform, ScrollView } = jest.requireActual("react-native");
   // On Android the real sheet is transparent until it has been laid out, which nothing here is.
-  if (Platform.OS === "android") return jest.requireActual("@gorhom/bottom-sheet/mock");
+  if (Platform.OS === "android") return jest.requireActual("./androidSheet").default;
   // The entry that Metro takes. Only its scroll view needs a native side.
   return { ...jest.requireActual("@gorhom/bottom-sheet/src"), BottomSheetScrollView: ScrollView };
 });

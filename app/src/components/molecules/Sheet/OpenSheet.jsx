@@ -8,6 +8,7 @@ import { useEffect, useRef } from "react";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { InputControl } from "../../atoms/Input/InputControl";
+import { countAsOpen } from "./openSheets";
 import SheetHeading from "./SheetHeading";
 import useStyles, { WIDEST_SHEET } from "./styles";
 import { useScreenContexts } from "./useScreenContexts";
@@ -30,6 +31,7 @@ export default function OpenSheet({ title, guarded = false, onClose, footer, chi
   const withinScreen = useScreenContexts();
   const sheet = useRef(null);
 
+  useEffect(() => countAsOpen(), []);
   useEffect(() => {
     Keyboard.dismiss();
     const modal = sheet.current;

@@ -3,6 +3,7 @@ import { defineStyles } from "../../../theme";
 export const WIDEST_SHEET = 640;
 
 export default defineStyles(({ colors, dark, gap, gutter, scale }) => ({
+  screens: { flex: 1 },
   layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
   // Shadows cannot set cards apart in the dark, so there the sheet takes the page's color.
