@@ -85,6 +85,19 @@ test("a rejected event shows its reason and starts a new one, once a withdrawal 
   await page.getByTestId("submission").filter({ hasText: "Lawn party" }).getByText("Pending review").waitFor();
 });
 
+test("My submissions is there after a restart with no connection", async (t) => {
+  const student = await server.signUp();
+  await student.post("/events", submission({ title: "Kite day", start: at(5, "18:00"), end: at(5, "20:00") }));
+  const page = await open(t, "/app/events/mine", { as: student });
+  await page.waitForFunction(() => Object.values(localStorage).join().includes("Kite day"));
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app/"),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await page.getByTestId("submission").filter({ hasText: "Kite day" }).getByText("Pending review").waitFor();
+});
+
 test("a student's event has no original source, and blocking its submitter takes it off the list", async (t) => {
   const [host, reader] = await Promise.all([server.signUp("Sam"), server.signUp()]);
   const sent = submission({ start: at(1, "18:00"), end: at(1, "20:00"), linkUrl: "https://games.example.edu/night" });
@@ -92,7 +105,7 @@ test("a student's event has no original source, and blocking its submitter takes
   await server.db.run(sql`UPDATE events SET status = 'approved' WHERE id = ${id}`);
 
   const page = await open(t, "/app/events", { as: reader });
-  await page.getByText(sent.title).click();
+  await page.getByText(sent.title).filter({ visible: true }).click();
   await page.getByRole("link", { name: "Link from the organizer games.example.edu" }).waitFor();
   await button(page, "Report").waitFor();
   assert.equal(await page.getByText("View original source").count(), 0);

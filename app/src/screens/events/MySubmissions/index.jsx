@@ -3,15 +3,15 @@ import { useTheme } from "../../../theme";
 import { confirm } from "../../../utils/confirm";
 import { ensureOnline } from "../../../utils/connectivity";
 import { toast, toastError } from "../../../utils/toast";
-import { usePagedList } from "../../../utils/usePagedList";
-import { fetchSubmissions, withdrawEvent } from "../api";
+import { withdrawEvent } from "../api";
+import { useSubmissions } from "../state/submissions";
 import { useClock } from "../useClock";
 import SubmissionCard from "./SubmissionCard";
 
 export default function MySubmissions({ navigation }) {
   const { columns } = useTheme();
   const clock = useClock();
-  const status = usePagedList(fetchSubmissions);
+  const status = useSubmissions();
 
   async function withdraw({ id, title }) {
     const question = {

@@ -29,7 +29,7 @@ export function packMonths(months) {
   return { fields, values: [...places.keys()], months: packed };
 }
 
-const isEvent = ({ id, title, start, end }) =>
+export const isEvent = ({ id, title, start, end }) =>
   typeof id === "string" && typeof title === "string" && Date.parse(start) <= Date.parse(end);
 
 /** Gives null for a damaged copy. */
