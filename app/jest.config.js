@@ -20,7 +20,7 @@ const project = (platform) => ({
   testMatch: [`${tests}/**/*.test.jsx`],
   modulePaths: ["<rootDir>/node_modules"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: [`${tests}/support/setup.js`],
+  setupFilesAfterEnv: [`${tests}/support/unmount.js`, `${tests}/support/setup.js`],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join("|")})`,
     "/react-native-(reanimated|worklets)/plugin/",
