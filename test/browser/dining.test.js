@@ -43,9 +43,13 @@ const namesIn = async (scope) => (await rows(scope).allInnerTexts()).map((text) 
 const tap = (scope, name, role = "button") => scope.getByRole(role, { name, exact: true }).click();
 const sees = (scope, text) => scope.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
 
+/** Scrolls to the menu's end, since its rows are drawn as they come near. */
 function lists(page, dishes) {
   assert.ok(dishes.length > 0);
-  return eventually(async () => assert.deepEqual((await namesIn(page)).sort(), namesOf(dishes).sort()));
+  return eventually(async () => {
+    await rows(page).evaluateAll((drawn) => drawn.at(-1)?.scrollIntoView());
+    assert.deepEqual((await namesIn(page)).sort(), namesOf(dishes).sort());
+  });
 }
 
 async function buildPlate(page, goal) {
@@ -209,6 +213,6 @@ test("search covers every hall, and a favorite shows on Home on its day", async 
 
   await page.goto("/app/");
   await sees(page, "On the menu today");
-  await page.getByText(dish.name).click();
+  await page.getByRole("button", { name: dish.name }).click();
   await sees(page, "Remove from favorites");
 });

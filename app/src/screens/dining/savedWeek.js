@@ -19,11 +19,12 @@ export const isSavedWeek = ({ values, days }) =>
 
 export function packWeek(menus) {
   const values = [];
-  const positions = new Map();
+  const [ofPlain, ofNested] = [new Map(), new Map()];
   function positionOf(value = null) {
-    const text = JSON.stringify(value);
-    if (!positions.has(text)) positions.set(text, values.push(value) - 1);
-    return positions.get(text);
+    const positions = typeof value === "object" ? ofNested : ofPlain;
+    const key = positions === ofNested ? JSON.stringify(value) : value;
+    if (!positions.has(key)) positions.set(key, values.push(value) - 1);
+    return positions.get(key);
   }
 
   const recipes = new Map();

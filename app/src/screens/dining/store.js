@@ -113,7 +113,7 @@ async function loadDays(dates) {
   if (failure) throw failure.reason;
 }
 
-export const refreshDay = (date) => loadDays([date]);
+const refreshDay = (date) => loadDays([date]);
 
 export function refreshWeek() {
   const { fetched } = useMenuCache.getState();

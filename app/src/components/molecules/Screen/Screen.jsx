@@ -20,6 +20,7 @@ import { useKeyboardPlace } from "./useKeyboardPlace";
  * @param {boolean} scroll - False when the child scrolls by itself, as a List does
  * @param {object} status - From useRefresh; turns on pull to refresh
  * @param {ReactNode} hero - Scrolls above the content, without its margins
+ * @param {Function} onScroll - Given how far down the content is, in points
  */
 export default function Screen({ title, right, toolbar, footer, scroll = true, children, ...scrollProps }) {
   const styles = useStyles();

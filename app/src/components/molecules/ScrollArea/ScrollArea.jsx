@@ -5,13 +5,13 @@ import { revealFocusedField } from "./revealFocusedField";
 import useStyles from "./styles";
 
 /** A scrolling column of cards at the content's width. It takes focus, so that a keyboard can scroll plain text. */
-export default function ScrollArea({ status, hero, scrollRef, contentStyle, children }) {
+export default function ScrollArea({ status, hero, scrollerRef, contentStyle, onScroll, children }) {
   const styles = useStyles();
   const scrollView = useRef(null);
   const content = useRef(null);
   const view = useRef({ offset: 0, height: 0 });
 
-  useImperativeHandle(scrollRef, () => scrollView.current);
+  useImperativeHandle(scrollerRef, () => scrollView.current);
 
   function resize({ nativeEvent: { layout } }) {
     const shrank = layout.height < view.current.height;
@@ -19,12 +19,17 @@ export default function ScrollArea({ status, hero, scrollRef, contentStyle, chil
     if (shrank) revealFocusedField(scrollView.current, content.current, view.current);
   }
 
+  function follow({ nativeEvent: { contentOffset } }) {
+    view.current.offset = contentOffset.y;
+    onScroll?.(contentOffset.y);
+  }
+
   return (
     <ScrollView
       ref={scrollView}
       innerViewRef={content}
       onLayout={resize}
-      onScroll={({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y)}
+      onScroll={follow}
       scrollEventThrottle={100}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

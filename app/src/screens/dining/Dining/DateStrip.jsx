@@ -1,10 +1,12 @@
+import { memo } from "react";
 import { ScrollView } from "react-native";
-import { formatDate } from "../../../../../domain/time";
+import { MENU_DAYS } from "../../../../../domain/meals";
+import { datesFrom, formatDate } from "../../../../../domain/time";
 import { Gradient, Text, Touchable } from "../../../components";
 import useStyles from "./styles";
 
 /** The seven days share the width, and scroll where small screens or large text leave too little. */
-export default function DateStrip({ sitting: { dates, date: shown, today, pick } }) {
+function DateStrip({ date: shown, today, pick }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -15,7 +17,7 @@ export default function DateStrip({ sitting: { dates, date: shown, today, pick }
       style={styles.dateScroller}
       contentContainerStyle={styles.dates}
     >
-      {dates.map((date) => {
+      {datesFrom(today, MENU_DAYS).map((date) => {
         const selected = date === shown;
         return (
           <Touchable
@@ -39,3 +41,5 @@ export default function DateStrip({ sitting: { dates, date: shown, today, pick }
     </ScrollView>
   );
 }
+
+export default memo(DateStrip);

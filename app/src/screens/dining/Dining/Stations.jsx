@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { listAllergens } from "../../../../../domain/allergens";
 import { EmptyState, Group, Row } from "../../../components";
@@ -6,8 +6,6 @@ import { useTheme } from "../../../theme";
 import DishRow from "../DishRow";
 import { clearFilters, useDiningChoices } from "../store";
 import useStyles from "./styles";
-
-const ROWS_ON_A_SCREEN = 8;
 
 /** Deals stations to whichever column is shortest, up to `rowLimit` dishes in each. */
 function inColumns(stations, count, rowLimit) {
@@ -39,11 +37,10 @@ function FoldedDishes({ dishes }) {
   );
 }
 
-function Stations({ arranged: { stations, folded } }) {
+// Keys go by position, so that another meal or filter refills the rows on screen instead of building new ones.
+function Stations({ arranged: { stations, folded }, rowLimit, sittingKey }) {
   const styles = useStyles();
   const { columns } = useTheme();
-  // The first screenful is drawn at once, and the rest right after it without holding up a tap.
-  const rowLimit = useDeferredValue(Infinity, ROWS_ON_A_SCREEN);
 
   if (stations.length === 0 && folded.length === 0) {
     return (
@@ -57,14 +54,14 @@ function Stations({ arranged: { stations, folded } }) {
   }
   return (
     <>
-      {folded.length > 0 && <FoldedDishes dishes={folded} />}
+      {folded.length > 0 && <FoldedDishes key={sittingKey} dishes={folded} />}
       <View style={styles.columns}>
         {inColumns(stations, columns, rowLimit).map((column, index) => (
           <View key={index} style={styles.column}>
-            {column.stations.map(({ key, name, mealLabel, dishes }) => (
-              <Group key={key} title={name} note={mealLabel}>
-                {dishes.map((dish) => (
-                  <DishRow key={dish.id} dish={dish} />
+            {column.stations.map(({ name, mealLabel, dishes }, place) => (
+              <Group key={place} title={name} note={mealLabel}>
+                {dishes.map((dish, row) => (
+                  <DishRow key={row} dish={dish} />
                 ))}
               </Group>
             ))}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { MEALS } from "../../../../../domain/meals";
 import { arrangeMeal, MENU_DISCLAIMER, staleAge } from "../../../../../domain/menu";
@@ -13,6 +13,7 @@ import HallBar from "./HallBar";
 import NothingServed from "./NothingServed";
 import Stations from "./Stations";
 import useStyles from "./styles";
+import { useRowLimit } from "./useRowLimit";
 import { useSitting } from "./useSitting";
 
 const MEAL_TABS = MEALS.map(({ id, label }) => ({ value: id, label }));
@@ -20,16 +21,14 @@ const MEAL_TABS = MEALS.map(({ id, label }) => ({ value: id, label }));
 export default function Dining() {
   const styles = useStyles();
   const sitting = useSitting();
-  const { now, date, meal, hall, dishes, pick } = sitting;
+  const { now, today, date, meal, hall, dishes, pick } = sitting;
   const status = useRefresh(() => refreshDayThenWeek(date), { key: date });
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
-  // Deferred, so that a slider keeps up with the thumb while a long menu is filtered behind it.
-  const filters = useDeferredValue(
-    useDiningChoices(useShallow(({ diets, calories, avoid }) => ({ diets, calories, avoid }))),
-  );
+  const filters = useDiningChoices(useShallow(({ diets, calories, avoid }) => ({ diets, calories, avoid })));
   const arranged = useMemo(() => arrangeMeal(dishes, filters), [dishes, filters]);
+  const { rowLimit, onScroll } = useRowLimit(arranged);
 
   const isServed = dishes.length > 0;
   const age = isServed && staleAge(dishes[0].fetchedAt, now);
@@ -46,18 +45,19 @@ export default function Dining() {
     <Screen
       title="Dining"
       status={status}
+      onScroll={onScroll}
       contentStyle={styles.content}
       footer={isServed && <Button label="Build a plate" icon="restaurant-outline" onPress={buildPlate} />}
     >
       <HallBar sitting={sitting} />
-      <DateStrip sitting={sitting} />
+      <DateStrip date={date} today={today} pick={pick} />
       <SegmentedTabs label="Meal" options={MEAL_TABS} value={meal} onChange={(choice) => pick({ meal: choice })} />
       <FilterChips onOpenFilters={() => setOpenSheet("filters")} />
       {isServed ? (
         <>
           <Banner tone="warning" message={MENU_DISCLAIMER} />
           <Banner tone="neutral" icon="time-outline" message={age && `This menu was last updated ${age} ago.`} />
-          <Stations key={sittingKey} arranged={arranged} />
+          <Stations arranged={arranged} rowLimit={rowLimit} sittingKey={sittingKey} />
           {openSheet === plateSheet && <PlateSheet sitting={sitting} onClose={closeSheet} />}
         </>
       ) : (

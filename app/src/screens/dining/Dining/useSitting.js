@@ -1,10 +1,12 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { currentMeal } from "../../../../../domain/hallHours";
-import { MENU_DAYS } from "../../../../../domain/meals";
-import { campusDate, datesFrom } from "../../../../../domain/time";
+import { campusDate } from "../../../../../domain/time";
 import { useNow } from "../../../utils/useNow";
 import { useTimeZone } from "../../campus/store";
 import { useDiningChoices, useMenu } from "../store";
+
+// A pick lasts for the day on which it was made, so a screen left open overnight starts afresh.
+const standing = (pick, today) => (pick.madeOn === today ? pick : {});
 
 /** The hall, date and meal on screen, with their dishes. It follows the campus clock until the student picks. */
 export function useSitting() {
@@ -12,10 +14,12 @@ export function useSitting() {
   const timeZone = useTimeZone();
   const today = campusDate(now, timeZone);
 
-  // A pick lasts for the day on which it was made, so a screen left open overnight starts afresh.
   const [lastPick, setLastPick] = useState({});
-  const picked = lastPick.madeOn === today ? lastPick : {};
-  const pick = (choice) => setLastPick({ ...picked, ...choice, madeOn: today });
+  const picked = standing(lastPick, today);
+  const pick = useCallback(
+    (choice) => setLastPick((last) => ({ ...standing(last, today), ...choice, madeOn: today })),
+    [today, setLastPick],
+  );
 
   const date = picked.date ?? today;
   const menu = useMenu(date);
@@ -30,6 +34,5 @@ export function useSitting() {
   const allDay = useMemo(() => menu?.items.filter((dish) => dish.hallId === hallId) ?? [], [menu, hallId]);
   const dishes = useMemo(() => allDay.filter((dish) => dish.meal === meal), [allDay, meal]);
 
-  const dates = datesFrom(today, MENU_DAYS);
-  return { now, timeZone, today, dates, date, meal, pick, loaded: Boolean(menu), halls, hall, allDay, dishes };
+  return { now, timeZone, today, date, meal, pick, loaded: Boolean(menu), halls, hall, allDay, dishes };
 }

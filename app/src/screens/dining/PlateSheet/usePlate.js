@@ -1,10 +1,21 @@
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { suggestPlate } from "../../../../../domain/plate";
 import { choose, useDiningChoices } from "../store";
 
 const PLATES_REMEMBERED = 30;
 
 const firstDraw = () => ({ seed: Math.random(), keptIds: [], except: [] });
+
+/** Gives `draw => plate`, which searches once for each draw. */
+function platesFrom(dishes, goal, limits) {
+  const plates = new WeakMap();
+  return (draw) => {
+    const { seed, except, keptIds } = draw;
+    const keep = dishes.filter(({ id }) => keptIds.includes(id));
+    if (!plates.has(draw)) plates.set(draw, suggestPlate(dishes, goal, { seed, except, keep, ...limits }));
+    return plates.get(draw);
+  };
+}
 
 /** The plate for the chosen goal, diets and allergens, with the means to keep dishes and shuffle the rest. */
 export function usePlate(dishes) {
@@ -14,13 +25,7 @@ export function usePlate(dishes) {
   const [keptIds, setKeptIds] = useState([]);
   const [isOnlyPlate, setIsOnlyPlate] = useState(false);
 
-  const plateFor = useCallback(
-    (wanted) => {
-      const keep = dishes.filter(({ id }) => wanted.keptIds.includes(id));
-      return suggestPlate(dishes, goal, { seed: wanted.seed, except: wanted.except, keep, diets, avoid });
-    },
-    [dishes, goal, diets, avoid],
-  );
+  const plateFor = useMemo(() => platesFrom(dishes, goal, { diets, avoid }), [dishes, goal, diets, avoid]);
   const plate = useMemo(() => plateFor(draw) ?? plateFor({ ...draw, keptIds: [], except: [] }), [plateFor, draw]);
 
   function shuffle() {

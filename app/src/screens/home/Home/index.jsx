@@ -19,14 +19,14 @@ export default function Home() {
   const entries = useEntries();
   const status = useRefresh(() => Promise.all([refreshEvents(), refreshAnnouncements()]));
   const day = useMemo(() => entries && todayAtAGlance(entries, clock.now, clock.today), [entries, clock]);
-  const scrollRef = useRef(null);
-  useScrollToTop(scrollRef);
+  const scrollerRef = useRef(null);
+  useScrollToTop(scrollerRef);
 
   // Home always opens on a large picture: of what is live, or else of what comes next.
   const featured = day?.live.length === 0 ? (day.restOfToday[0] ?? day.comingUp[0]) : null;
 
   return (
-    <Screen title="Belltower" status={status} scrollRef={scrollRef}>
+    <Screen title="Belltower" status={status} scrollerRef={scrollerRef}>
       <IndependenceNotice />
       {day ? (
         <>

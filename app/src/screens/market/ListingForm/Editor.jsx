@@ -67,7 +67,7 @@ export default function Editor({ title, values, buttons, onChange, children }) {
   );
 
   return (
-    <Screen title={title} scrollRef={page} footer={footer}>
+    <Screen title={title} scrollerRef={page} footer={footer}>
       {children}
       <Fields form={form} onUploading={followPhotos} />
     </Screen>
