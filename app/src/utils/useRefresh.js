@@ -24,7 +24,9 @@ export function useRefresh(load, { key = null, enabled = true } = {}) {
     const attempt = ++latestAttempt.current;
     try {
       const data = await latestLoad.current();
-      if (attempt === latestAttempt.current) setOutcome({ subject, data });
+      if (attempt !== latestAttempt.current) return;
+      const isSame = (last) => last.subject === subject && last.data === data && !last.error;
+      setOutcome((last) => (isSame(last) ? last : { subject, data }));
     } catch (error) {
       if (attempt !== latestAttempt.current) return;
       // A failure keeps what is on screen, unless the server says that the thing is gone.

@@ -1,8 +1,10 @@
+import { InteractionManager } from "react-native";
 import { Workbox } from "workbox-window";
 import { onForeground } from "../appState";
 import { checkConnectivity } from "../connectivity";
 import { toast } from "../toast";
 
+const FRAME_MS = 16;
 const PICTURE_PATH = /^\/(pictures|media)\//;
 
 // Offline these calls fail, and are made again at the next visit.
@@ -43,6 +45,8 @@ async function registerWorker() {
 
 /** Makes the page behave as an installed app: it reopens offline and picks up new versions. */
 export function startWebApp() {
+  // Without a deadline, a list draws further rows only when the browser is idle, which a busy one may never be.
+  InteractionManager.setDeadline(FRAME_MS);
   // Where there is a Network Information API netinfo listens only to that, and it can miss these.
   window.addEventListener("online", checkConnectivity);
   window.addEventListener("offline", checkConnectivity);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { FlatList, Platform, View } from "react-native";
 import Button from "../../atoms/Button/Button";
 import Spinner from "../../atoms/Spinner/Spinner";
@@ -7,6 +8,12 @@ import useStyles from "./styles";
 
 // On the web any scroll would count as a drag, also the jump to the top that follows a typed letter.
 const KEYBOARD_LEAVES = Platform.OS === "web" ? "none" : "on-drag";
+
+// A long list at its top keeps only half a screen of rows in reserve, since a change of filter redraws them all.
+const WINDOW_AT_TOP = 2;
+const LONG_FROM = 16;
+// Left to itself, a FlatList asks for more only at its very end.
+const SCREENS_AHEAD = 2;
 
 function NextPage({ status }) {
   const styles = useStyles();
@@ -19,6 +26,7 @@ function NextPage({ status }) {
  * @param {object} status - From useRefresh or usePagedList: gives pull to refresh, paging, skeleton and errors
  * @param {ReactNode} empty - Shown once it is known that there is nothing
  * @param {number} columns
+ * @param {number} windowSize - As for FlatList, but a long list uses it only once it has been scrolled
  */
 export default function List({
   status,
@@ -26,10 +34,12 @@ export default function List({
   empty,
   columns = 1,
   renderItem,
+  windowSize,
   contentContainerStyle,
   ...props
 }) {
   const styles = useStyles();
+  const [atTop, setAtTop] = useState(true);
   const renderCell = (cell) => <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderItem(cell)}</View>;
   const grid = columns > 1 && { numColumns: columns, columnWrapperStyle: styles.row, renderItem: renderCell };
 
@@ -39,10 +49,13 @@ export default function List({
       tabIndex={0}
       data={data}
       renderItem={renderItem}
+      windowSize={windowSize && atTop && data.length >= LONG_FROM ? WINDOW_AT_TOP : windowSize}
+      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_LEAVES}
       refreshControl={status && <PullToRefresh status={status} />}
       onEndReached={status?.moreError ? undefined : status?.loadMore}
+      onEndReachedThreshold={SCREENS_AHEAD}
       ListEmptyComponent={<LoadState status={status}>{empty}</LoadState>}
       ListFooterComponent={<NextPage status={status} />}
       contentContainerStyle={[styles.list, contentContainerStyle]}

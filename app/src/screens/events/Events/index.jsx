@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, Chip, ChipRow, EmptyState, Group, List, Row, Screen } from "../../../components";
 import { requireAccount } from "../../../session";
@@ -7,7 +7,7 @@ import { useTheme } from "../../../theme";
 import { navigate } from "../../../utils/navigation";
 import { useReducedMotion } from "../../../utils/useReducedMotion";
 import { useRefresh } from "../../../utils/useRefresh";
-import { clearFilters, hasFilters, showAllFreeFood, togglePick } from "../state/filters";
+import { clearFilters, hasFilters, showAllFreeFood, togglePick, useFilters } from "../state/filters";
 import { openSubmission, refreshEvents } from "../store";
 import { useClock } from "../useClock";
 import AgendaRow from "./AgendaRow";
@@ -18,6 +18,8 @@ import { useAgenda } from "./useAgenda";
 
 // Enough of the chosen day to show its heading and the top of its first event.
 const DAY_PEEK = 100;
+
+const SUBMIT = <Button icon="add" label="Submit an event" onPress={openSubmission} />;
 
 const openSaved = () => requireAccount(() => navigate("SavedEvents"), "Sign in to see your saved events.");
 
@@ -39,7 +41,7 @@ function NothingListed({ filtered, oneDay }) {
   );
 }
 
-export default function Events() {
+const Agenda = memo(function Agenda({ filters }) {
   const styles = useStyles();
   const clock = useClock();
   const status = useRefresh(refreshEvents);
@@ -49,7 +51,7 @@ export default function Events() {
   const [view, setView] = useState("list");
   const [chosenDate, setChosenDate] = useState(clock.today);
   const date = view === "calendar" ? (chosenDate > clock.today ? chosenDate : clock.today) : undefined;
-  const { rows, moreWithFood, loaded, filters, matching, toggleFold } = useAgenda(clock, date);
+  const { rows, listMore, moreWithFood, loaded, matching, toggleFold } = useAgenda(filters, clock, date);
 
   useScrollToTop(list);
   useEffect(() => {
@@ -100,12 +102,7 @@ export default function Events() {
   );
 
   return (
-    <Screen
-      title="Events"
-      scroll={false}
-      toolbar={<FilterBar view={view} onViewChange={changeView} />}
-      footer={<Button icon="add" label="Submit an event" onPress={openSubmission} />}
-    >
+    <Screen title="Events" scroll={false} toolbar={<FilterBar view={view} onViewChange={changeView} />} footer={SUBMIT}>
       <View style={[styles.pane, sideBySide && styles.sideBySide]}>
         {sideBySide && (
           <ScrollView style={styles.pane} contentContainerStyle={styles.month}>
@@ -120,6 +117,7 @@ export default function Events() {
             renderItem={renderRow}
             ListHeaderComponent={header}
             empty={<NothingListed filtered={hasFilters(filters)} oneDay={Boolean(date)} />}
+            onEndReached={listMore}
             initialNumToRender={7}
             maxToRenderPerBatch={4}
             updateCellsBatchingPeriod={16}
@@ -129,4 +127,9 @@ export default function Events() {
       </View>
     </Screen>
   );
+});
+
+// A chip or a letter is drawn first, and the list follows.
+export default function Events() {
+  return <Agenda filters={useDeferredValue(useFilters())} />;
 }

@@ -6,7 +6,7 @@ import { fetchMonth, fetchMonthVersions } from "../api";
 import { packMonths, unpackMonths } from "./deviceCopy";
 
 /** Every event from today on, as `months: [{ month, version, items }]`. Null until it has loaded once. */
-export const useCatalog = createPersistedStore("events", () => ({ months: null, copy: null }), { device: ["copy"] });
+const useCatalog = createPersistedStore("events", () => ({ months: null, copy: null }), { device: ["copy"] });
 
 useCatalog.subscribe(({ months, copy }, before) => {
   const restoredOrCleared = copy !== before.copy && months === before.months;

@@ -1,6 +1,8 @@
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { searchItems, searchWords } from "../../../../../domain/search";
 
+const START_AFTER_MS = 300;
 const SLICE_MS = 8;
 
 const wordsByEvent = new WeakMap();
@@ -14,16 +16,17 @@ function wordsOf({ event }) {
 
 export const searchEntries = (entries, typed) => searchItems(entries, typed, wordsOf);
 
-/** Reads the events' words between frames, so that the first keystroke does not have to. */
+function prepare(entries) {
+  let next = 0;
+  let timer = setTimeout(function readSome() {
+    const deadline = performance.now() + SLICE_MS;
+    while (next < entries.length && performance.now() < deadline) wordsOf(entries[next++]);
+    if (next < entries.length) timer = setTimeout(readSome);
+  }, START_AFTER_MS);
+  return () => clearTimeout(timer);
+}
+
+/** Once the screen is shown, reads the events' words between frames, so that the first keystroke does not have to. */
 export function usePreparedSearch(entries) {
-  useEffect(() => {
-    if (!entries) return undefined;
-    let next = 0;
-    let timer = setTimeout(function readSome() {
-      const deadline = performance.now() + SLICE_MS;
-      while (next < entries.length && performance.now() < deadline) wordsOf(entries[next++]);
-      if (next < entries.length) timer = setTimeout(readSome);
-    });
-    return () => clearTimeout(timer);
-  }, [entries]);
+  useFocusEffect(useCallback(() => prepare(entries ?? []), [entries]));
 }

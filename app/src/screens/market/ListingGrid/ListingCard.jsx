@@ -19,6 +19,7 @@ function ListingCard({ listing, age }) {
 
   return (
     <Touchable
+      testID="listing-card"
       label={[title, price, mark, courseCode, condition, age].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("ListingDetail", { id })}
       style={styles.card}

@@ -36,7 +36,7 @@ export default function ListingGrid({ status, header, ...props }) {
           )}
         </>
       }
-      initialNumToRender={4}
+      initialNumToRender={3}
       maxToRenderPerBatch={4}
       windowSize={9}
       renderItem={({ item }) => <ListingCard listing={item} age={formatAge(item.createdAt, now, timeZone)} />}

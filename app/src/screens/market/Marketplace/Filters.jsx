@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { LISTING_CATEGORY_LABELS, LISTING_SORT_LABELS } from "../../../../../domain/listings";
 import { SEARCH_MAX_LENGTH } from "../../../../../domain/search";
 import { Chip, ChipRow, Group, Icon, Row, SearchField, Sheet } from "../../../components";
-import { setFilters } from "../store";
+import { setFilters, useMarket } from "../store";
 import useStyles from "./styles";
 
 const SORT_ICONS = { newest: "swap-vertical", price_asc: "arrow-up", price_desc: "arrow-down" };
@@ -44,8 +44,9 @@ function SortPicker({ sort }) {
   );
 }
 
-export default function Filters({ filters: { q, categories, free, sort } }) {
+export default function Filters() {
   const styles = useStyles();
+  const { q, categories, free, sort } = useMarket((state) => state.filters);
   const toggled = (category) =>
     categories.includes(category) ? categories.filter((other) => other !== category) : [...categories, category];
 

@@ -1,9 +1,7 @@
-import { useEffect } from "react";
 import { View } from "react-native";
 import { DAYS_UNTIL_STALE, narrowsListings } from "../../../../../domain/listings";
 import { Badge, Banner, Icon, Text, Touchable } from "../../../components";
 import { requireAccount, useUser } from "../../../session";
-import { keepFresh } from "../../../utils/keepFresh";
 import { navigate } from "../../../utils/navigation";
 import { toast, toastError } from "../../../utils/toast";
 import { useRefresh } from "../../../utils/useRefresh";
@@ -43,7 +41,7 @@ export default function Shortcuts({ filters }) {
 
   useRefresh(loadSavedSearches, { enabled: Boolean(userId) });
   // The grid shows its own failure, and the question can wait for the next try.
-  useEffect(() => (userId ? keepFresh(() => loadMyListings().catch(() => {})) : undefined), [userId]);
+  useRefresh(loadMyListings, { enabled: Boolean(userId) });
 
   if (!userId && !canSave) return null;
   return (

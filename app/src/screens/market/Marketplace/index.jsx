@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useRef } from "react";
+import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { narrowsListings } from "../../../../../domain/listings";
 import { Button, EmptyState, Screen } from "../../../components";
 import { requireAccount } from "../../../session";
@@ -26,11 +26,9 @@ const NOTHING_LISTED = (
   />
 );
 
-export default function Marketplace({ navigation }) {
-  const filters = useMarket((state) => state.filters);
-  const listings = useListings(useDeferredValue(filters));
+const Grid = memo(function Grid({ filters }) {
+  const listings = useListings(filters);
   const grid = useRef(null);
-  const sell = () => requireAccount(() => navigation.navigate("ListingForm"), "Sign in to sell something.");
 
   useScrollToTop(grid);
   useEffect(() => {
@@ -38,18 +36,30 @@ export default function Marketplace({ navigation }) {
   }, [filters]);
 
   return (
+    <ListingGrid
+      ref={grid}
+      status={listings}
+      header={<Shortcuts filters={filters} />}
+      empty={narrowsListings(filters) ? NO_MATCH : NOTHING_LISTED}
+    />
+  );
+});
+
+// A chip or a letter is drawn first, and the grid follows.
+function Results() {
+  return <Grid filters={useDeferredValue(useMarket((state) => state.filters))} />;
+}
+
+export default function Marketplace({ navigation }) {
+  const sell = () => requireAccount(() => navigation.navigate("ListingForm"), "Sign in to sell something.");
+  return (
     <Screen
       title="Marketplace"
       scroll={false}
-      toolbar={<Filters filters={filters} />}
+      toolbar={<Filters />}
       footer={<Button label="Sell" icon="camera-outline" onPress={sell} />}
     >
-      <ListingGrid
-        ref={grid}
-        status={listings}
-        header={<Shortcuts filters={filters} />}
-        empty={narrowsListings(filters) ? NO_MATCH : NOTHING_LISTED}
-      />
+      <Results />
     </Screen>
   );
 }
