@@ -120,7 +120,7 @@ test("the list folds what runs for days, and its search and quick picks work off
     (route) => route.abort(),
   );
   await page.reload();
-  await page.getByText("Offline – showing saved data").waitFor();
+  await page.getByRole("status").getByText("Offline – showing saved data").waitFor();
 
   await page.getByRole("searchbox").fill("cafe lecturs");
   await assertListed(page, ["Café lecture"]);
@@ -187,7 +187,7 @@ test("another date of a series can be opened, saved, put in a calendar and seen 
   await server.db.run(sql`UPDATE events SET cancelled = true WHERE id = ${id}`);
   t.after(() => server.db.run(sql`UPDATE events SET cancelled = false WHERE id = ${id}`));
   await page.goto("/app/events/saved");
-  await page.getByTestId("event-card").getByText("Canceled").waitFor();
+  await page.getByTestId("event-card").getByText("Canceled").filter({ visible: true }).waitFor();
   await assertAccessible(page);
 
   await page.getByRole("button", { name: "Calendar feed" }).click();

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useIsFocused } from "@react-navigation/native";
-import { useWindowDimensions, View } from "react-native";
+import { useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../../components";
 import { TabFrame } from "../../components/molecules/Screen/TabFrame";
@@ -8,7 +8,11 @@ import { useTheme } from "../../theme";
 import { componentFor } from "../RouteScreen";
 import { tabs } from "../routes";
 import { MessagesButton, ProfileButton } from "./HeaderButtons";
+import Scene from "./Scene";
 import useStyles from "./styles";
+
+// Once the first screen has had the phone to itself for this long, the other tabs are built behind it.
+const HEAD_START_MS = 1000;
 
 const Tab = createBottomTabNavigator();
 
@@ -24,11 +28,6 @@ const tabScreens = tabs.map((tab) => (
   <Tab.Screen key={tab.name} name={tab.name} component={componentFor(tab)} options={optionsFor(tab)} />
 ));
 
-function Scene({ children }) {
-  const styles = useStyles();
-  return <View style={[styles.scene, !useIsFocused() && styles.behind]}>{children}</View>;
-}
-
 const sceneLayout = ({ children }) => <Scene>{children}</Scene>;
 
 export default function Tabs() {
@@ -36,7 +35,15 @@ export default function Tabs() {
   const { colors, contentWidth, scale } = useTheme();
   const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  const [lazy, setLazy] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setLazy(false), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const screenOptions = {
+    lazy,
     headerShown: false,
     tabBarInactiveTintColor: colors.secondary,
     tabBarLabelPosition: "below-icon",

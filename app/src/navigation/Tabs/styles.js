@@ -2,9 +2,11 @@ import { Platform } from "react-native";
 import { defineStyles } from "../../theme";
 
 export default defineStyles(({ scale }) => ({
-  scene: { flex: 1 },
-  // On the web the other tabs stay in the page, where the Tab key would walk through them.
-  behind: Platform.select({ web: { visibility: "hidden" }, default: {} }),
+  // A browser restyles a whole tab when an inherited value changes, as the navigator's pointer events do.
+  scene: { flex: 1, pointerEvents: "auto" },
+  // On the web the other tabs stay in the page, where the Tab key would walk through them. Unlike `visibility`
+  // and `display`, this hides them and keeps their layout for the next visit.
+  behind: Platform.select({ web: { contentVisibility: "hidden" }, default: {} }),
   icon: { height: scale(27) },
   label: {
     ...Platform.select({ web: { fontFamily: "System" } }),

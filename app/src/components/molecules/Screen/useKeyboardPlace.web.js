@@ -1,14 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 
 /** Props for a screen's frame, with which Back returns the keyboard to the control that it left from. */
 export function useKeyboardPlace() {
   const place = useRef(null);
-  const shown = useIsFocused();
-
-  useEffect(() => {
-    if (shown) place.current?.focus({ preventScroll: true });
-  }, [shown]);
+  useFocusEffect(useCallback(() => place.current?.focus({ preventScroll: true }), []));
 
   // Never a field, since one that took focus again would raise a phone's keyboard.
   const isPress = ({ key, target }) => (key === "Enter" || key === " ") && target.tagName === "BUTTON";
