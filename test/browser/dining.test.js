@@ -200,6 +200,16 @@ test("after a restart with no connection, the whole week and its plates are ther
   await eventually(async () => assert.deepEqual(await namesIn(sheet), plate));
 });
 
+test("a visit to Home alone leaves the menu on the device", async (t) => {
+  const page = await openPhone(t, browser, server);
+  await page.clock.install({ time: at(THURSDAY, "12:15") });
+  await page.goto("/app/");
+  await page.waitForFunction((date) => Object.values(localStorage).join().includes(date), WEDNESDAY);
+  await page.context().setOffline(true);
+  await tap(page, "Dining", "tab");
+  await lists(page, await served(THURSDAY, "lunch"));
+});
+
 test("search covers every hall, and a favorite shows on Home on its day", async (t) => {
   const page = await openDining(t);
   const [dish] = await served(THURSDAY, "lunch", "mill-lane-cafe");

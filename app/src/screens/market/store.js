@@ -62,6 +62,8 @@ export async function loadListings(query, cursor) {
   return page;
 }
 
+export const loadNewestListings = () => loadListings(useMarket.getInitialState().filters);
+
 export async function loadListing(id) {
   try {
     const listing = await fetchListing(id);

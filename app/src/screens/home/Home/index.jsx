@@ -11,6 +11,7 @@ import { ComingUp, NextSaved, Today } from "./EventSections";
 import FavoriteDishes from "./FavoriteDishes";
 import IndependenceNotice from "./IndependenceNotice";
 import LiveNow from "./LiveNow";
+import { useFetchAhead } from "./useFetchAhead";
 
 const FULL_DAY = 3;
 
@@ -21,6 +22,7 @@ export default function Home() {
   const day = useMemo(() => entries && todayAtAGlance(entries, clock.now, clock.today), [entries, clock]);
   const scrollerRef = useRef(null);
   useScrollToTop(scrollerRef);
+  useFetchAhead(!status.loading && !status.error);
 
   // Home always opens on a large picture: of what is live, or else of what comes next.
   const featured = day?.live.length === 0 ? (day.restOfToday[0] ?? day.comingUp[0]) : null;
