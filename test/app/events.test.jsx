@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
 import * as WebBrowser from "expo-web-browser";
@@ -7,7 +7,7 @@ import { packMonths, unpackMonths } from "../../app/src/screens/events/state/dev
 import { CONCERT, EVENT_ANSWERS, listOf } from "./support/events";
 import { refusal, renderApp, SERVER_URL, setOnline, STUDENT } from "./support/render";
 
-const press = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
 const open = (path, answers) => renderApp(path, { user: STUDENT, answers: { ...EVENT_ANSWERS, ...answers } });
 const SAVE = `PUT /saves/${CONCERT.id}`;
 
@@ -59,7 +59,7 @@ test("the form takes a date and a time, and leads to My submissions", async () =
     "POST /events": ({ body }) => ({ ...pending, ...body }),
     "GET /me/submissions": listOf(pending),
   });
-  fireEvent.changeText(await screen.findByLabelText("Title"), "Open mic");
+  await fireEventAsync.changeText(await screen.findByLabelText("Title"), "Open mic");
   await press("Greek Life");
   await press(/^Start date/);
   await press("Next month");
