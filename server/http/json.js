@@ -23,6 +23,12 @@ export class PackedJson {
   }
 }
 
+// The copy that the client holds already has the security headers, and they would be most of this answer.
+function sendUnchanged(response, headers) {
+  for (const name of response.getHeaderNames()) response.removeHeader(name);
+  return response.writeHead(304, headers).end();
+}
+
 export async function sendJson(request, response, status, value) {
   const packed = value instanceof PackedJson ? value : new PackedJson(value);
   const headers = { "Cache-Control": "no-store" };
@@ -31,7 +37,7 @@ export async function sendJson(request, response, status, value) {
     headers.ETag = packed.etag;
     // What only one account may read stays out of the browser's disk cache, which outlasts a sign-out.
     if (packed === value || !request.headers.authorization) headers["Cache-Control"] = "private, no-cache";
-    if (request.headers["if-none-match"] === packed.etag) return response.writeHead(304, headers).end();
+    if (request.headers["if-none-match"] === packed.etag) return sendUnchanged(response, headers);
   }
 
   let body = packed.bytes;
