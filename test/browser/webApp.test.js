@@ -117,8 +117,12 @@ test("a new version is offered at once, and otherwise takes over at the next vis
   await page.reload();
   await offer.waitFor();
   assert.equal(await page.locator("body").getAttribute("data-version"), "second");
-  await page.reload({ waitUntil: "commit" });
-  await page.locator("[data-version=third]").waitFor();
+  // The browser swaps workers in its own time, once the old one is idle, so a visit can come too soon.
+  await eventually(async () => {
+    await page.goto("about:blank");
+    await page.goto("/app/campus", { waitUntil: "commit" });
+    await page.locator("[data-version=third]").waitFor({ timeout: 5000 });
+  });
 });
 
 test("the first screen takes at most 600 kB of gzipped code and 400 kB of fonts", async (t) => {
