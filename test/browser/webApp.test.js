@@ -4,9 +4,8 @@ import { after, before, test } from "node:test";
 import { launchBrowser, openPhone } from "../support/browser.js";
 import { eventually } from "../support/eventually.js";
 import { sell } from "../support/market.js";
-import { startRelay } from "../support/relay.js";
 import { startTestServer } from "../support/server.js";
-import { signInAs } from "../support/signIn.js";
+import { installWebApp } from "../support/serviceWorker.js";
 
 let server;
 let browser;
@@ -16,15 +15,7 @@ after(async () => {
   await server.close();
 });
 
-/** A first visit, up to the point where the service worker has taken over. */
-async function install(t, path, account) {
-  const relay = await startRelay(t, server);
-  const page = await openPhone(t, browser, relay, { serviceWorkers: "allow" });
-  if (account) await signInAs(page, account);
-  await page.goto(path);
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
-  return { relay, page };
-}
+const install = (t, path, account) => installWebApp(t, browser, server, { path, account });
 
 const savedPhotos = (page) =>
   page.evaluate(async () =>
@@ -35,11 +26,6 @@ async function savedAddressOf(page, listing) {
   const find = async () => (await savedPhotos(page)).find((url) => url.includes(listing.photoKeys[0]));
   await eventually(async () => assert.ok(await find()));
   return find();
-}
-
-function deploy(relay, version) {
-  relay.edits["/app/index.html"] = (html) => html.replace("<body>", `<body data-version="${version}">`);
-  relay.edits["/app/sw.js"] = (code) => code.replace(/("index\.html",revision:")\w+/, `$1${version}`);
 }
 
 test("the browser finds the app installable", async (t) => {
@@ -102,27 +88,6 @@ test("when a session ends, its token and saved photos leave the browser", async 
   await page.getByText("Your session has ended").waitFor();
   await eventually(async () => assert.deepEqual(await savedPhotos(page), []));
   assert.ok(!(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).includes(seller.token));
-});
-
-test("a new version is offered at once, and otherwise takes over at the next visit", async (t) => {
-  const { relay, page } = await install(t, "/app/campus");
-  const offer = page.getByRole("button", { name: "Update" });
-
-  deploy(relay, "second");
-  await page.reload();
-  await offer.click();
-  await page.locator("[data-version=second]").getByRole("button", { name: "Call 911" }).waitFor();
-
-  deploy(relay, "third");
-  await page.reload();
-  await offer.waitFor();
-  assert.equal(await page.locator("body").getAttribute("data-version"), "second");
-  // The browser swaps workers in its own time, once the old one is idle, so a visit can come too soon.
-  await eventually(async () => {
-    await page.goto("about:blank");
-    await page.goto("/app/campus", { waitUntil: "commit" });
-    await page.locator("[data-version=third]").waitFor({ timeout: 5000 });
-  });
 });
 
 test("the first screen takes at most 600 kB of gzipped code and 400 kB of fonts", async (t) => {

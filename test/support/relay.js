@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { createServer, request as forward } from "node:http";
-import { buffer } from "node:stream/consumers";
+import { text } from "node:stream/consumers";
 
 /**
  * Stands between a browser and a test server. Playwright's own routing does not reach a service worker, so this is
- * how a test cuts the line (`relay.down = true`) or changes a text file on its way (`relay.edits[path] = edit`).
+ * how a test cuts the line (`relay.down = true`), or changes or holds up a text file (`relay.edits[path] = edit`).
  */
 export async function startRelay(t, server) {
   const relay = { down: false, edits: {} };
@@ -15,7 +15,7 @@ export async function startRelay(t, server) {
     const upstream = forward(server.url + request.url, options, async (answer) => {
       if (!edit) return answer.pipe(response.writeHead(answer.statusCode, answer.headers));
       const { "content-length": length, etag, ...headers } = answer.headers;
-      return response.writeHead(answer.statusCode, headers).end(edit(String(await buffer(answer))));
+      return response.writeHead(answer.statusCode, headers).end(await edit(await text(answer)));
     });
     return request.pipe(upstream).on("error", () => response.destroy());
   });

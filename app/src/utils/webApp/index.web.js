@@ -2,7 +2,7 @@ import { InteractionManager } from "react-native";
 import { Workbox } from "workbox-window";
 import { onForeground } from "../appState";
 import { checkConnectivity } from "../connectivity";
-import { toast } from "../toast";
+import { offerNewVersions } from "./newVersions";
 
 const FRAME_MS = 16;
 const PICTURE_PATH = /^\/(pictures|media)\//;
@@ -25,20 +25,10 @@ function keepEarlyPictures() {
 async function registerWorker() {
   // The whole origin, so that the bare address opens offline as well.
   const worker = new Workbox("/app/sw.js", { scope: "/" });
-  const update = () => worker.messageSkipWaiting();
-  let hadWorker = Boolean(navigator.serviceWorker.controller);
-
-  // A new version takes over when the app is opened, or when the student agrees: never in the middle of something.
-  worker.addEventListener("waiting", ({ wasWaitingBeforeRegister }) => {
-    if (wasWaitingBeforeRegister) update();
-    else toast("A new version of Belltower is ready.", { action: { label: "Update", onPress: update } });
-  });
-  worker.addEventListener("controlling", () => {
-    if (hadWorker) window.location.reload();
-    else keepEarlyPictures();
-    hadWorker = true;
-  });
-
+  if (!navigator.serviceWorker.controller) {
+    navigator.serviceWorker.addEventListener("controllerchange", keepEarlyPictures, { once: true });
+  }
+  offerNewVersions(worker);
   await worker.register();
   onForeground(() => worker.update().catch(ignore));
 }
