@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { listOf, optionalId, optionalText, PAGE_SIZE, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
+import { listOf, optionalId, optionalText, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
 import { Page } from "./Page.js";
 
 const SEARCH_PATH = "/api/discovery/event/search";
@@ -31,26 +31,26 @@ function baseOf(url) {
 }
 
 /** Takes the site's own address, or the API's with any filters of the operator's. */
-export function pageAddress(url, { rowsRead, from }) {
+export function pageAddress(url, { rowsRead, pageSize, from }) {
   const query = new URL(url).searchParams;
   const ours = {
     endsAfter: new Date(from).toISOString(),
     status: "Approved",
     orderByField: "endsOn",
     orderByDirection: "ascending",
-    take: PAGE_SIZE,
+    take: pageSize,
     skip: rowsRead,
   };
   for (const [name, value] of Object.entries(ours)) query.set(name, value);
   return `${baseOf(url)}${SEARCH_PATH}?${query}`;
 }
 
-export function readPage(text, { timeZone, rowsRead, url }) {
+export function readPage(text, { timeZone, rowsRead, pageSize, url }) {
   const body = readEnvelope(text, envelope, "Engage");
   const page = new Page();
   page.rows = body.value.length;
   page.total = body["@odata.count"] ?? undefined;
-  page.more = page.total === undefined ? page.rows >= PAGE_SIZE : rowsRead + page.rows < page.total;
+  page.more = page.total === undefined ? page.rows >= pageSize : rowsRead + page.rows < page.total;
 
   for (const row of body.value.filter(({ visibility }) => visibility === "Public")) {
     page.add({ externalId: row.id, title: row.name }, () => {

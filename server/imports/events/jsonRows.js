@@ -2,8 +2,6 @@ import * as z from "zod";
 import { FeedError } from "../FeedError.js";
 import { readStamp } from "./wallClock.js";
 
-export const PAGE_SIZE = 100;
-
 // A mistyped detail costs only that detail, never the event.
 export const optionalText = z.string().optional().catch(undefined);
 export const optionalId = z.union([z.string(), z.number().transform(String)]).catch("");

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { DAY } from "../../../domain/time.js";
-import { listOf, optionalId, optionalText, PAGE_SIZE, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
+import { listOf, optionalId, optionalText, readEnvelope, readTimes, rowOf } from "./jsonRows.js";
 import { Page } from "./Page.js";
 import { allDaySpan, midnightOf } from "./wallClock.js";
 import { DAYS_AHEAD } from "./window.js";
@@ -34,23 +34,23 @@ const envelope = z.object({
 });
 
 /** Takes the calendar's own address, or the API's with any filters of the operator's. */
-export function pageAddress(url, { pagesRead }) {
+export function pageAddress(url, { pagesRead, pageSize }) {
   const address = new URL(url);
   if (!address.pathname.includes("/api/2/"))
     address.pathname = address.pathname.replace(/(\/calendar)?\/?$/, "/api/2/events");
   if (!address.searchParams.has("end"))
     address.searchParams.set("days", address.searchParams.get("days") ?? DAYS_AHEAD);
-  address.searchParams.set("pp", PAGE_SIZE);
+  address.searchParams.set("pp", pageSize);
   address.searchParams.set("page", pagesRead + 1);
   return address.href;
 }
 
-export function readPage(text, { timeZone, pagesRead }) {
+export function readPage(text, { timeZone, pagesRead, pageSize }) {
   const body = readEnvelope(text, envelope, "Localist");
   const page = new Page();
   page.rows = body.events.length;
   page.total = body.page?.total;
-  page.more = page.total === undefined ? page.rows >= PAGE_SIZE : pagesRead + 1 < page.total;
+  page.more = page.total === undefined ? page.rows >= pageSize : pagesRead + 1 < page.total;
 
   for (const { event: row } of body.events) {
     const instances = row.event_instances.map((item) => item.event_instance);

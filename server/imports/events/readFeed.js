@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from "node:util";
 import { isWebAddress, toUrl } from "../addresses.js";
 import { FeedError } from "../FeedError.js";
 import { refuseTooMany } from "./Page.js";
 import { toEvents } from "./toEvents.js";
 
+// One for each reading. Vendors give 100 rows at most, and other sizes put the breaks between pages elsewhere.
+const PAGE_SIZES = [100, 97, 93, 89];
 const MAX_PAGES = 300;
 const MAX_WARNINGS = 20;
 
@@ -18,7 +21,7 @@ const READERS = {
  * It is all or nothing: a page that fails or falls short throws a FeedError.
  */
 export async function readFeed(source, options, load) {
-  const pages = await readPages(source, options, load);
+  const { pages, shifted } = await readUntilSteady(source, options, load);
   const [entries, warnings, skippedIds] = ["entries", "warnings", "skippedIds"].map((list) =>
     pages.flatMap((page) => page[list]),
   );
@@ -30,7 +33,6 @@ export async function readFeed(source, options, load) {
     type: source.type ?? (pages[0].athletics ? "athletics" : "campus"),
     pageUrl: source.pageUrl ?? pages[0].siteUrl ?? siteOf(source.url),
   });
-  const shifted = shiftedWhileRead(pages);
   if (shifted) warnings.unshift("The feed changed while its pages were read, so no event was taken as removed.");
   const unlisted = warnings.splice(MAX_WARNINGS).length;
   return {
@@ -41,10 +43,29 @@ export async function readFeed(source, options, load) {
   };
 }
 
-/** When rows move between one request and the next, some fall between the pages. */
-function shiftedWhileRead(pages) {
-  const ids = pages.flatMap((page) => [...new Set(page.entries.map((entry) => entry.externalId))]);
-  return new Set(ids).size < ids.length || pages.some((page) => page.total !== pages[0].total);
+/**
+ * When rows move between one request and the next, some fall between the pages, and the counts need not show it.
+ * So several pages are the whole feed only once two readings in a row list the same events.
+ */
+async function readUntilSteady(source, options, load) {
+  let earlier = [];
+  let pages = [];
+  for (const pageSize of PAGE_SIZES) {
+    earlier = pages;
+    pages = await readPages(source, { ...options, pageSize }, load);
+    if (pages.length === 1) return { pages };
+    if (earlier.length > 0 && fitTogether(earlier) && isDeepStrictEqual(idsOf(earlier), idsOf(pages))) {
+      return { pages: earlier };
+    }
+  }
+  return { pages: [...earlier, ...pages], shifted: true };
+}
+
+const idsOf = (pages) => pages.flatMap((page) => [...new Set(page.entries.map((entry) => entry.externalId))]).sort();
+
+function fitTogether(pages) {
+  const ids = idsOf(pages);
+  return new Set(ids).size === ids.length && pages.every((page) => page.total === pages[0].total);
 }
 
 async function readPages(source, options, load) {

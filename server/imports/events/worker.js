@@ -9,7 +9,7 @@ import { readFeed } from "./readFeed.js";
 const EVENTS_A_MESSAGE = 500;
 
 const { source, options, copies: earlierCopies } = workerData;
-const copies = [];
+const copies = new Map();
 
 /** A page that has not changed is read again from its copy, since the window and the settings may have. */
 async function load(address) {
@@ -19,10 +19,10 @@ async function load(address) {
   const { text, validators, unchanged } = await download(address, { validators: copy?.validators });
   parentPort.postMessage({ stage: "reading" });
   if (unchanged) {
-    copies.push({ page });
+    copies.set(page, { page });
     return gunzipSync(copy.body).toString();
   }
-  if (validators) copies.push({ page, validators, body: gzipSync(text, { level: constants.Z_BEST_SPEED }) });
+  if (validators) copies.set(page, { page, validators, body: gzipSync(text, { level: constants.Z_BEST_SPEED }) });
   return text;
 }
 
@@ -32,7 +32,7 @@ try {
     const part = events.splice(0, EVENTS_A_MESSAGE).map((event) => ({ ...event, fingerprint: digest(event) }));
     parentPort.postMessage({ events: part });
   }
-  parentPort.postMessage({ done: { ...rest, copies } });
+  parentPort.postMessage({ done: { ...rest, copies: [...copies.values()] } });
 } catch (error) {
   if (!(error instanceof FeedError)) throw error;
   parentPort.postMessage({ refusal: { ...error, message: error.message } });
