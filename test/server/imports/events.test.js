@@ -1,42 +1,15 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
+import { test } from "node:test";
 import { sql } from "../../../server/db/index.js";
-import { importEvents, retireDroppedSources } from "../../../server/imports/events/importEvents.js";
-import { calendar, startPublisher, vevent } from "../../support/feeds.js";
-import { startTestServer } from "../../support/server.js";
+import { retireDroppedSources } from "../../../server/imports/events/importEvents.js";
+import { calendar, vevent } from "../../support/feeds.js";
+import { on, startImportingCampus } from "./importingCampus.js";
 
-const publisher = await startPublisher();
-const [campus, clubs, athletics] = ["campus", "clubs", "athletics"].map((id) => ({
-  id,
-  name: id,
-  type: id === "athletics" ? id : "campus",
-  format: "ics",
-  url: `${publisher.url}/${id}`,
-}));
-const server = await startTestServer({ settings: { eventSources: [campus, clubs, athletics] } });
-const student = await server.signUp("Ada");
+const { server, campus, clubs, athletics, run, listed, saved, save } = await startImportingCampus();
 const moderator = await server.signUp("Mo", { role: "moderator" });
-after(() => Promise.all([server.close(), publisher.close()]));
-beforeEach(() => server.db.run(sql`DELETE FROM events`));
 
-/** Imports as on a day of March 2090, so that nothing here is ever past. */
-async function run(source, feed, day = "01") {
-  publisher.serve(`/${source.id}`, Array.isArray(feed) ? calendar(feed) : feed);
-  const { counts } = await importEvents(server.context, source, { now: Date.parse(`2090-03-${day}T09:00Z`) });
-  return `+${counts.added} ~${counts.updated} -${counts.removed}`;
-}
-
-const on = (day, time = "1800") => `209003${day}T${time}00Z`;
-const listed = async (query = "") => (await server.guest.get(`/events${query}`)).body.items;
 const titles = async (query) => (await listed(query)).map((event) => event.title).sort();
-const saved = async () => (await student.get("/saves")).body.items;
 const snapshot = () => server.db.rows(sql`SELECT xmin::text, * FROM events ORDER BY id`);
-
-async function save(index = 0) {
-  const { id } = (await listed())[index];
-  await student.put(`/saves/${id}`);
-  return id;
-}
 
 test("imported events are public and searchable, and an unchanged feed rewrites nothing", async () => {
   const feed = [vevent("a", "Café concert", on(10), "URL:https://example.edu/a"), vevent("b", "Debate", on(11))];
