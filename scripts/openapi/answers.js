@@ -11,7 +11,8 @@ export const ANSWERS = {
   "GET /health": thing({ status: z.literal("ok") }),
   "GET /campus": shapes.Campus,
   "GET /announcements": listOf(Announcement),
-  "GET /menu": listOf(shapes.MenuItem).extend({ date, halls: z.array(shapes.Hall) }),
+  "GET /menu": listOf(shapes.MenuItem).extend({ date, version: text, halls: z.array(shapes.Hall) }),
+  "GET /menu/week": listOf(thing({ date, version: text })),
 
   "POST /auth/code": codeSent,
   "POST /auth/session": thing({ token: text, user: User }),

@@ -1,9 +1,10 @@
+import { hash } from "node:crypto";
 import { LRUCache } from "lru-cache";
 import * as z from "zod";
 import { openingOn, weekdayName } from "../../domain/hallHours.js";
 import { MENU_DAYS } from "../../domain/meals.js";
 import { calendarDate } from "../../domain/schemas/fields.js";
-import { addDays, campusDate, campusMidnight } from "../../domain/time.js";
+import { addDays, campusDate, campusMidnight, datesFrom } from "../../domain/time.js";
 import { PackedJson } from "../http/json.js";
 import { wholeList } from "../http/paging.js";
 import { listMenuDays, listMenuItems } from "./queries.js";
@@ -27,20 +28,36 @@ function hallOn(date, hall, importedDays, timeZone) {
 }
 
 export function diningRoutes({ db, settings }) {
+  const { timeZone } = settings.campus;
+  const today = () => campusDate(Date.now(), timeZone);
   const cached = db.cache(["menu_days"]);
   const hallIds = settings.diningHalls.map(({ id }) => id);
   // A menu changes once a day, so its answer outlives the read cache, which then only has to look up the revisions.
   const answers = new LRUCache({ max: 4 * MENU_DAYS });
 
-  async function menuOn(date) {
-    const days = await listMenuDays(db, [addDays(date, -1), date]);
-    const key = [date, ...days.map(({ revision }) => revision)].join();
-    if (answers.has(key)) return answers.get(key);
+  /** `{date, version, halls}` for `count` days. A hall's dishes change only by an import, which gives a new revision. */
+  async function outlinesFrom(first, count) {
+    const imported = await listMenuDays(db, datesFrom(addDays(first, -1), count + 1));
+    return datesFrom(first, count).map((date) => {
+      const halls = settings.diningHalls.map((hall) => hallOn(date, hall, imported, timeZone));
+      const revisions = imported.filter((day) => day.date === date).map(({ revision }) => revision);
+      return { date, version: hash("sha1", JSON.stringify([date, halls, revisions]), "base64url"), halls };
+    });
+  }
 
-    const halls = settings.diningHalls.map((hall) => hallOn(date, hall, days, settings.campus.timeZone));
-    const answer = new PackedJson({ date, halls, ...wholeList(await listMenuItems(db, date, hallIds)) });
-    if (days.length > 0) answers.set(key, answer);
+  async function menuOn(date) {
+    const [outline] = await outlinesFrom(date, 1);
+    if (answers.has(outline.version)) return answers.get(outline.version);
+
+    const items = await listMenuItems(db, date, hallIds);
+    const answer = new PackedJson({ ...outline, ...wholeList(items) });
+    if (items.length > 0) answers.set(outline.version, answer);
     return answer;
+  }
+
+  async function weekFrom(first) {
+    const outlines = await outlinesFrom(first, MENU_DAYS);
+    return new PackedJson(wholeList(outlines.map(({ date, version }) => ({ date, version }))));
   }
 
   return [
@@ -50,8 +67,15 @@ export function diningRoutes({ db, settings }) {
       summary: "Every hall's dishes for a campus date (today by default), with each hall's hours in `halls`",
       access: "anyone",
       query: z.object({ date: calendarDate.optional() }),
-      handle: ({ query: { date = campusDate(Date.now(), settings.campus.timeZone) } }) =>
-        cached(date, () => menuOn(date)),
+      handle: ({ query: { date = today() } }) => cached(date, () => menuOn(date)),
+    },
+    {
+      method: "GET",
+      path: "/menu/week",
+      summary: "Seven campus dates (from today by default), each with a version that changes when its menu does",
+      access: "anyone",
+      query: z.object({ from: calendarDate.optional() }),
+      handle: ({ query: { from = today() } }) => cached(`week from ${from}`, () => weekFrom(from)),
     },
   ];
 }

@@ -14,6 +14,7 @@ const DISHES = [
 
 const menuOn = (date, dishes = DISHES) => ({
   date,
+  version: "first",
   halls: [{ id: "north", name: "North Hall", closed: false, hours: [], overnightHours: [] }],
   items: MEAL_IDS.flatMap((meal) =>
     dishes.map((item, index) => ({
@@ -31,7 +32,10 @@ const menuOn = (date, dishes = DISHES) => ({
 });
 
 const answerWithMenu = ({ params }) => menuOn(params.date);
-const open = (path) => renderApp(path, { answers: { "GET /menu": answerWithMenu } });
+const answerWithWeek = ({ params }) => ({
+  items: datesFrom(params.from, 7).map((date) => ({ date, version: "first" })),
+});
+const open = (path) => renderApp(path, { answers: { "GET /menu": answerWithMenu, "GET /menu/week": answerWithWeek } });
 
 async function press(name, role = "button") {
   const control = await screen.findByRole(role, { name });

@@ -20,6 +20,7 @@ export const ROUTE_TABLE = {
   "GET /campus": [PUBLIC],
   "GET /announcements": [PUBLIC],
   "GET /menu": [PUBLIC],
+  "GET /menu/week": [PUBLIC],
 
   "POST /auth/code": [PUBLIC, { body: given.newAddress }],
   "POST /auth/session": [PUBLIC, { body: given.mailedCode }],

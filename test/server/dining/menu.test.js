@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { weekdayName } from "../../../domain/hallHours.js";
-import { addDays, campusDate, campusInstant } from "../../../domain/time.js";
+import { addDays, campusDate, campusInstant, datesFrom } from "../../../domain/time.js";
 import { sql } from "../../../server/db/index.js";
 import { TEST_CAMPUS } from "../../support/campus.js";
 import { startDining } from "../../support/dining.js";
@@ -82,6 +82,22 @@ test("a good fetch replaces only its own hall's meals, at once, and a dish keeps
   assert.deepEqual(namesOf(items), ["Tofu", "Wings"]);
   assert.deepEqual([items[0].id, items[0].allergens], [first.body.items[1].id, ["Soy", "Peanuts"]]);
   assert.deepEqual(await namesAt("north", nextDay), []);
+});
+
+test("the week lists each day's version, which an import at any hall changes at once", async () => {
+  const week = async () => (await server.guest.get(`/menu/week?from=${day}`)).body.items;
+  const earlier = await week();
+  const menus = await Promise.all(datesFrom(day, 7).map(menuOn));
+  assert.deepEqual(
+    earlier,
+    menus.map(({ date, version }) => ({ date, version })),
+  );
+
+  await publish("annex", `${day},Dinner,Grill,Wings,600,40,Milk`);
+  const later = await week();
+  assert.notEqual(later[0].version, earlier[0].version);
+  assert.equal(later[0].version, (await menuOn(day)).version);
+  assert.deepEqual(later.at(-1), earlier.at(-1));
 });
 
 test("an error page, a flood or a suddenly empty source changes nothing, and says why", async () => {

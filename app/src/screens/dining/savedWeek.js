@@ -34,20 +34,24 @@ export function packWeek(menus) {
   }
 
   const rowOf = (dish) => [...FIELDS.map((field) => positionOf(dish[field])), recipePosition(dish.ingredients)];
-  return { days: menus.map(({ date, halls, items }) => ({ date, halls, rows: items.map(rowOf) })), values };
+  const days = menus.map(({ date, version, halls, items }) => ({ date, version, halls, rows: items.map(rowOf) }));
+  return { days, values };
 }
+
+export const savedDay = ({ days }, date) => days.find((day) => day.date === date);
 
 const unpacked = new WeakMap();
 
 /** A day's menu as the server gave it, or undefined. It is unpacked when first asked for, and then stays the same object. */
-export function savedMenu({ values, days }, date) {
-  const day = days.find((saved) => saved.date === date);
+export function savedMenu(week, date) {
+  const { values } = week;
+  const day = savedDay(week, date);
   if (day && !unpacked.has(day)) {
     const dishOf = (row) => ({
       ...Object.fromEntries(FIELDS.map((field, index) => [field, values[row[index]]])),
       ingredients: values[row[FIELDS.length]].map((position) => values[position]).join(BETWEEN_INGREDIENTS),
     });
-    unpacked.set(day, { date, halls: day.halls, items: day.rows.map(dishOf) });
+    unpacked.set(day, { date, version: day.version, halls: day.halls, items: day.rows.map(dishOf) });
   }
   return unpacked.get(day);
 }

@@ -7,15 +7,14 @@ import { currentMeal } from "../../../../domain/hallHours";
 import { MEAL_IDS, MENU_DAYS } from "../../../../domain/meals";
 import { mealNameOf, servingsByDish } from "../../../../domain/menu";
 import { PLATE_GOALS } from "../../../../domain/plateGoals";
-import { campusDate, datesFrom, MINUTE } from "../../../../domain/time";
+import { campusDate, datesFrom } from "../../../../domain/time";
 import { createPersistedStore } from "../../utils/storage";
 import { useNow } from "../../utils/useNow";
 import { useRefresh } from "../../utils/useRefresh";
 import { getTimeZone, useTimeZone } from "../campus/store";
-import { fetchMenu } from "./api";
-import { EMPTY_WEEK, isSavedWeek, packWeek, savedMenu } from "./savedWeek";
+import { fetchMenu, fetchMenuVersions } from "./api";
+import { EMPTY_WEEK, isSavedWeek, packWeek, savedDay, savedMenu } from "./savedWeek";
 
-const RECHECK_OTHER_DAYS_AFTER = 15 * MINUTE;
 const ANY_CALORIES = { min: CALORIE_SCALE.min, max: CALORIE_SCALE.max };
 
 /** What the student has chosen. None of it leaves the device: allergies are nobody else's business. */
@@ -50,7 +49,7 @@ export const clearFilters = () => choose({ diets: [], calories: ANY_CALORIES });
 export const useIsFavorite = (name) =>
   useDiningChoices(({ favorites }) => favorites.some((favorite) => dishKey(favorite) === dishKey(name)));
 
-/** `saved` is the packed week on the device; `fetched` maps a date to `{menu, checkedAt}` since the app started. */
+/** `saved` is the packed week on the device; `fetched` has, by date, the menus that came since the app started. */
 const useMenuCache = createPersistedStore("menus", () => ({ saved: EMPTY_WEEK, fetched: new Map() }), {
   device: ["saved"],
   checks: { saved: isSavedWeek },
@@ -61,7 +60,7 @@ useMenuCache.subscribe(({ saved }, before) => {
   if (saved === EMPTY_WEEK && before.saved !== EMPTY_WEEK) useMenuCache.setState({ fetched: new Map() });
 });
 
-const menuIn = ({ fetched, saved }, date) => fetched.get(date)?.menu ?? savedMenu(saved, date);
+const menuIn = ({ fetched, saved }, date) => fetched.get(date) ?? savedMenu(saved, date);
 
 const weekFrom = (today) => datesFrom(today, MENU_DAYS);
 const thisWeek = () => weekFrom(campusDate(Date.now(), getTimeZone()));
@@ -90,42 +89,45 @@ export function useWeek(today) {
 
 const hallNameIn = (menus, hallId) => menus.flatMap(({ halls }) => halls).find(({ id }) => id === hallId)?.name;
 
-// A hall's dishes change only by an import, which stamps them all.
-const versionOf = ({ halls, items }) =>
-  JSON.stringify([halls, items.length, [...new Set(items.map(({ fetchedAt }) => fetchedAt))]]);
+function heldVersion(date) {
+  const { fetched, saved } = useMenuCache.getState();
+  return (fetched.get(date) ?? savedDay(saved, date))?.version;
+}
+
+/** Those of `dates` whose current menu is not on the device. One small question covers the whole week. */
+async function outdatedAmong(dates) {
+  const current = dates.some(heldVersion) ? await fetchMenuVersions(thisWeek()[0]) : [];
+  return dates.filter((date) => !current.some((day) => day.date === date && day.version === heldVersion(date)));
+}
+
+function keep(menus) {
+  const cache = useMenuCache.getState();
+  const fetched = new Map([...cache.fetched, ...menus.map((menu) => [menu.date, menu])]);
+  const week = thisWeek().flatMap((date) => menuIn({ ...cache, fetched }, date) ?? []);
+  useMenuCache.setState({ fetched, saved: packWeek(week) });
+}
 
 async function loadDays(dates) {
   const outcomes = await Promise.allSettled(dates.map(fetchMenu));
-  const cache = useMenuCache.getState();
-  const next = { saved: cache.saved, fetched: new Map(cache.fetched) };
-  let changed = false;
-
-  for (const { value: menu } of outcomes.filter(({ value }) => value)) {
-    const known = menuIn(cache, menu.date);
-    const isSame = known && versionOf(known) === versionOf(menu);
-    next.fetched.set(menu.date, { menu: isSame ? known : menu, checkedAt: Date.now() });
-    changed ||= !isSame;
-  }
-  if (changed) next.saved = packWeek(thisWeek().flatMap((date) => menuIn(next, date) ?? []));
-  useMenuCache.setState(next);
+  const changed = outcomes
+    .flatMap(({ value }) => value ?? [])
+    .filter((menu) => menu.version !== heldVersion(menu.date));
+  if (changed.length > 0) keep(changed);
 
   const failure = outcomes.find(({ reason }) => reason);
   if (failure) throw failure.reason;
 }
 
-const refreshDay = (date) => loadDays([date]);
+const refreshDays = (dates) => outdatedAmong(dates).then(loadDays);
 
-export function refreshWeek() {
-  const { fetched } = useMenuCache.getState();
-  const isRecent = (date) => Date.now() - fetched.get(date)?.checkedAt < RECHECK_OTHER_DAYS_AFTER;
-  return loadDays(thisWeek().filter((date) => !isRecent(date)));
-}
+export const refreshWeek = () => refreshDays(thisWeek());
 
 /** Loads the day on screen, and behind it the rest of the week, so that all of it is there offline. */
-export async function refreshDayThenWeek(date) {
-  await refreshDay(date);
+export async function refreshDayThenWeek(shown) {
+  const outdated = await outdatedAmong([shown, ...thisWeek()]);
+  if (outdated.includes(shown)) await loadDays([shown]);
   // A day that fails here shows its failure when it is opened.
-  refreshWeek().catch(() => {});
+  loadDays(outdated.filter((date) => date !== shown)).catch(() => {});
 }
 
 /**
@@ -135,7 +137,7 @@ export async function refreshDayThenWeek(date) {
 export function useFavoritesOn(today) {
   const { favorites, avoid, hallId } = useDiningChoices();
   const menu = useMenuCache((cache) => (favorites.length > 0 ? menuIn(cache, today) : undefined));
-  useRefresh(() => refreshDay(today), { key: today, enabled: favorites.length > 0 });
+  useRefresh(() => refreshDays([today]), { key: today, enabled: favorites.length > 0 });
 
   return useMemo(() => {
     const keys = new Set(favorites.map(dishKey));
