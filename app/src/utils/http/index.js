@@ -3,6 +3,7 @@ import { serverUrl } from "../config";
 import { checkConnectivity, ensureOnline, OFFLINE_WRITE, useOnline } from "../connectivity";
 import { toast } from "../toast";
 import { ApiError } from "./ApiError";
+import { sendOrRevalidate } from "./personalAnswers";
 import { bearer, useToken } from "./token";
 
 const GATEWAY_FAILURES = [502, 503, 504];
@@ -11,11 +12,12 @@ const UNEXPECTED = { code: "unexpected", message: "Something went wrong. Please 
 
 /**
  * The one way to the server. A call resolves to the answer's body, or rejects with an ApiError.
- * ETags are left to the platform's HTTP cache, which revalidates by itself.
+ * Public answers are left to the platform's HTTP cache, which revalidates by itself.
  */
 export const http = create({
   baseURL: serverUrl,
   timeout: 15_000,
+  adapter: sendOrRevalidate,
   // A Wi-Fi sign-in page that answers 200 must fail here, before it reaches a cache.
   responseType: "json",
   transitional: { silentJSONParsing: false },
