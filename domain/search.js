@@ -19,7 +19,7 @@ export function searchWords(...texts) {
 }
 
 /** The word with one letter dropped, added, replaced, or swapped with its neighbor. */
-function nearSpellings(word) {
+export function nearSpellings(word) {
   const spellings = new Set();
   if (!FORGIVABLE_WORD.test(word)) return spellings;
   for (let at = 0; at <= word.length; at += 1) {

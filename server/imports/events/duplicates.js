@@ -1,17 +1,13 @@
 import { groupBy } from "../../../domain/groupBy.js";
-import { searchWords } from "../../../domain/search.js";
 import { campusDate } from "../../../domain/time.js";
 import { sameFixture } from "./meaning/games.js";
+import { comparePlaces, distinctive, oneHoldsTheOther, shorterFirst, wordsOf } from "./meaning/likeness.js";
 
-const FILLER = new Set("a an the and of at vs versus v in on for with university".split(" "));
-const GENERIC = new Set("general body weekly monthly meeting session hall room center building".split(" "));
 const BESIDE_THE_GAME = /\b(party|tailgate|bus|trip|pregame|rally)\b/i;
 const OTHER_TEAM = /\b(club|intramural|jv)\b/i;
 // A word that this many simultaneous events share finds no twin, and comparing them all would take quadratic time.
 const MOST_CARDS_A_WORD = 20;
 
-const wordsOf = (text) => searchWords(text).filter((word) => !FILLER.has(word));
-const distinctive = (words) => words.filter((word) => !GENERIC.has(word));
 const isGame = (event) => event.sourceType === "athletics";
 
 // Which copy is the card. A moderator's hiding and a team's cancellation must win, or the other copy would undo them.
@@ -31,8 +27,8 @@ function byPreference(a, b) {
 }
 
 function sameEvent(a, b) {
-  const [shorter, longer] = a.words.length <= b.words.length ? [a.words, b.words] : [b.words, a.words];
-  const contained = shorter.length > 0 && shorter.every((word) => longer.includes(word));
+  const [shorter, longer] = shorterFirst(a.words, b.words);
+  const contained = oneHoldsTheOther(shorter, longer);
   const telling = distinctive(shorter).length;
   // "Baseball vs. Lakeside" is "State Baseball vs Lakeside - Senior Day", but a watch party for it is not.
   if (isGame(a) !== isGame(b)) {
@@ -42,11 +38,9 @@ function sameEvent(a, b) {
     if (!beside && !OTHER_TEAM.test(listing.title) && sameFixture(a, b)) return true;
   }
   if (!contained) return false;
-  const [here, there] = [a, b].map((event) => distinctive(wordsOf(event.location)));
-  const samePlace = here.some((word) => there.includes(word));
-  const mayBeSamePlace = samePlace || here.length === 0 || there.length === 0;
-  if (shorter.length === longer.length) return telling >= 3 || mayBeSamePlace;
-  return telling >= 3 ? mayBeSamePlace : telling === 2 && samePlace;
+  const places = comparePlaces(a, b);
+  if (shorter.length === longer.length) return telling >= 3 || places !== "different";
+  return telling >= 3 ? places !== "different" : telling === 2 && places === "same";
 }
 
 /** Gives a Map from the id of each event that another source also lists to the id of the copy that is shown. */

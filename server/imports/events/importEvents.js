@@ -25,14 +25,17 @@ export async function importEvents({ db, settings }, source, { signal, now = Dat
   return { counts, warnings: feed.warnings };
 }
 
-async function store(tx, sourceId, { events, skippedIds, completeUntil = Infinity }, { now, timeZone, signal }) {
+async function store(tx, sourceId, feed, { now, timeZone, signal }) {
+  const { events, skippedIds, pageUrl, completeUntil = Infinity } = feed;
   const rows = await queries.listStored(tx, sourceId);
   const ahead = rows.filter((row) => row.start > now && !row.removed).length;
   if (events.length === 0 && ahead >= TOO_MANY_TO_VANISH) {
     throw new FeedError(`The feed is empty, though it had ${ahead} upcoming events. They were kept.`);
   }
 
-  const { pairs, missing } = matchEvents(events, rows, { now, timeZone });
+  const skipped = new Set(skippedIds);
+  const mayBeGone = (row) => !skipped.has(row.externalId) && row.start < completeUntil;
+  const { pairs, missing } = matchEvents(events, rows, { now, timeZone, pageUrl, mayBeGone });
   const changed = events.filter(
     (event) => pairs.get(event)?.fingerprint !== event.fingerprint || pairs.get(event).removed,
   );
@@ -42,8 +45,7 @@ async function store(tx, sourceId, { events, skippedIds, completeUntil = Infinit
     await queries.writeEvents(tx, sourceId, batch);
   }
 
-  const skipped = new Set(skippedIds);
-  const gone = missing.filter((row) => !skipped.has(row.externalId) && row.start < completeUntil).map((row) => row.id);
+  const gone = missing.filter(mayBeGone).map((row) => row.id);
   const removed = await queries.hideRemoved(tx, gone, now);
   await queries.deleteLongPast(tx, gone, now);
 

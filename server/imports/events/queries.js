@@ -8,8 +8,8 @@ export const lockImports = (tx) => lockName(tx, "event imports");
 
 export const listStored = (db, sourceId) =>
   db.rows(sql`
-    SELECT id, external_id AS "externalId", occurrence, ${millis(sql`starts_at`)} AS start, location, fingerprint,
-      series_key AS "seriesKey", source_url AS "sourceUrl", removed_at_source AS removed,
+    SELECT id, external_id AS "externalId", occurrence, ${millis(sql`starts_at`)} AS start, title, location,
+      organizer, fingerprint, series_key AS "seriesKey", source_url AS "sourceUrl", removed_at_source AS removed,
       CASE WHEN category_corrected THEN category END AS "correctedCategory"
     FROM events WHERE source_id = ${sourceId} ORDER BY starts_at`);
 

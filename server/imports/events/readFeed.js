@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { isWebAddress, toUrl } from "../addresses.js";
 import { FeedError } from "../FeedError.js";
 import { refuseTooMany } from "./Page.js";
-import { toEvents } from "./toEvents.js";
+import { toEvents, webLink } from "./toEvents.js";
 
 // One for each reading. Vendors give 100 rows at most, and other sizes put the breaks between pages elsewhere.
 const PAGE_SIZES = [100, 97, 93, 89];
@@ -16,7 +16,7 @@ const READERS = {
 };
 
 /**
- * Reads every page of a source, through `load(address)`, into `{events, warnings, skippedIds}`.
+ * Reads every page of a source, through `load(address)`, into `{events, warnings, skippedIds, pageUrl, completeUntil}`.
  * `options` are the campus's `timeZone` and the `from` and `to` of `repeatWindow`.
  * It is all or nothing: a page that fails or falls short throws a FeedError.
  */
@@ -28,10 +28,11 @@ export async function readFeed(source, options, load) {
   if (skippedIds.length > 0 && pages.every((page) => page.readable === 0)) {
     throw new FeedError(`No event in the feed can be read. ${warnings.at(-1)}`);
   }
+  const pageUrl = webLink(source.pageUrl ?? pages[0].siteUrl ?? siteOf(source.url)) ?? null;
   const events = toEvents(entries, {
     ...source,
     type: source.type ?? (pages[0].athletics ? "athletics" : "campus"),
-    pageUrl: source.pageUrl ?? pages[0].siteUrl ?? siteOf(source.url),
+    pageUrl,
   });
   if (shifted) warnings.unshift("The feed changed while its pages were read, so no event was taken as removed.");
   const unlisted = warnings.splice(MAX_WARNINGS).length;
@@ -39,6 +40,7 @@ export async function readFeed(source, options, load) {
     events,
     warnings: unlisted ? [...warnings, `And ${unlisted} more.`] : warnings,
     skippedIds,
+    pageUrl,
     completeUntil: shifted ? 0 : pages[0].completeUntil,
   };
 }

@@ -40,7 +40,7 @@ export function toEvents(entries, source) {
       timeTba: allDay && (source.type === "athletics" || isListedGame(text)),
       cancelled: entry.cancelled || calledOff,
       sourceType: source.type,
-      sourceUrl: link ?? webLink(source.pageUrl) ?? null,
+      sourceUrl: link ?? source.pageUrl,
     });
   }
   const all = [...events.values()].sort((a, b) => a.start - b.start);
@@ -77,7 +77,7 @@ function describe(entry, source) {
   };
 }
 
-function webLink(text) {
+export function webLink(text) {
   const url = text && URL.parse(decodeHTMLStrict(text));
   return /^https?:$/.test(url?.protocol) ? url.href : undefined;
 }
