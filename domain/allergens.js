@@ -1,9 +1,12 @@
 import { readDishName } from "./dishName.js";
+import { FISHES } from "./foodWords.js";
 
 const WHEAT =
   "wheat|gluten|(enriched|bleached|purpose) flour|\\b(spelt|semolina|durum|farro|kamut|seitan|triticale|bulgur|couscous|panko)";
 const NAMED_NUTS =
   "tree[\\W_]*nut|almond|cashew|walnut|pecan|pistachio|hazel ?nut|filbert|macadamia|(brazil|pine) ?nut|pignoli|praline|marzipan|nutella|baklava";
+// A short name counts only as a whole word: there is no ahi in tahini.
+const NAMED_FISH = FISHES.map((fish) => (fish.length > 5 ? fish : `\\b${fish}\\b`)).join("|");
 // A bare "nuts" or "seafood" could mean either of two allergens, so it counts as both.
 const ANY_NUT = "(?<!(tree|pine|brazil|hazel|pea|ground)\\W{0,3})\\bnuts?\\b";
 
@@ -24,13 +27,13 @@ export const ALLERGENS = [
   {
     id: "fish",
     label: "Fish",
-    words: "(?<!(shell?|cray|craw)\\W{0,3})fish|sea ?food|anchov|salmon|tilapia|pollock|sardine|\\b(tuna|cod|trout)\\b",
+    words: `(?<!(shell?|cray|craw)\\W{0,3})fish|sea ?food|anchov|sardine|${NAMED_FISH}`,
   },
   {
     id: "shellfish",
     label: "Shellfish",
     words:
-      "(shell?|cray|craw)[\\W_]*fish|sea ?food|crustacea|mollus[ck]|shrimp|prawn|lobster|scallop(?!ed)|mussel|oyster(?! (mushroom|cracker))|squid|\\b(crab|clam)",
+      "(shell?|cray|craw)[\\W_]*fish|sea ?food|crustacea|mollus[ck]|shrimp|prawn|lobster|scallop(?!ed)|mussel|oyster(?! (mushroom|cracker))|squid|calamari|\\b(crab|clam)",
   },
   { id: "sesame", label: "Sesame", words: "sesame|tahini|\\bbenne\\b" },
 ].map(({ id, label, words, onlyWhenDeclared }) => ({

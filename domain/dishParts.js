@@ -1,22 +1,22 @@
 import { KCAL_PER_GRAM } from "./diets.js";
 import { readDishName } from "./dishName.js";
-import { BREAD_KINDS, PROTEIN_KINDS, STARCH_KINDS } from "./foodWords.js";
+import { isGlassful, isSpoonful, isWholeBatch } from "./dishPortion.js";
+import { BREAD_KINDS, PASTAS, PROTEIN_KINDS, STARCH_KINDS } from "./foodWords.js";
 
 /** The parts that can go on a plate. A dish may also be a `condiment` (toppings too), a `drink` or a whole `batch`. */
 export const PLATE_PARTS = ["main", "vegetable", "fruit", "starch", "side", "dessert"];
 
-const SPOONFUL = /\b(tsp|tbsp|teaspoon|tablespoon|packet|pump)s?\b/i;
-const GLASSFUL = /\b(([89]|[12]\d) ?fl\.? ?oz|bottle|can|glass|carton)\b/i;
 const CUT_FOR_TOPPING =
   /\b(diced|chopped|shredded|sliced|shaved|grated|crumbled|julienned?|minced|deli|pickled|dried)\b/i;
 const COOKED =
   /\b(steamed|roast|grilled|saut[eé]|braised|blanched|seasoned|stewed|baked|fried|glazed|rubbed|crusted|charred|stuffed)/i;
-const BATCH_PORTION = /\b(batch|recipe|gal(lon)?s?|(full|half|hotel|sheet) (pan|tray)|whole (pizza|pie|cake|loaf))\b/i;
 const ENTREE = /\b(entr[eé]e|main)/i;
-const SWEET_OR_SAVORY = ["cake", "pie", "tart", "bar", "muffin", "turnover", "pastry", "pudding"];
+const SWEET_OR_SAVORY = ["cake", "pie", "tart", "bar", "muffin", "turnover", "pastry", "pudding", "crumble"];
+const ONE_DISH_MEAL = /\b(casserole|bake|hotdish)\b/i;
+const PASTA_SAUCES = ["marinara", "alfredo", "pomodoro", "carbonara", "arrabbiata", "puttanesca", "pesto", "sauce"];
 const COLD_CUTS = ["ham", "turkey", "breast", "beef", "pastrami"];
 const LEAFY_BASES = ["greens", "spring mix"];
-const GRAMS_PER_OUNCE = 28.35;
+const PROTEIN_SHARE_OF_A_MAIN = 0.115;
 
 const PART_OF_SECTION = [
   ["condiment", /^(condiment|sauce|dressing|topping|spread|garnish)|(condiments|dressings|toppings)$/i],
@@ -29,7 +29,7 @@ const isHearty = ({ kcal, proteinG }, grams) => proteinG >= grams && kcal >= 90;
 const isUnder = ({ kcal }, limit) => Number.isFinite(kcal) && kcal < limit;
 const energyFrom = (dish, key) => (dish[key] * KCAL_PER_GRAM[key]) / dish.kcal;
 const isSugary = ({ kcal, nutrition }) => nutrition?.sugarG * KCAL_PER_GRAM.carbsG > kcal * 0.3;
-const hasNumbersOfAMain = (dish) => isHearty(dish, 10) && energyFrom(dish, "proteinG") >= 0.115;
+const hasNumbersOfAMain = (dish) => isHearty(dish, 10) && energyFrom(dish, "proteinG") >= PROTEIN_SHARE_OF_A_MAIN;
 
 /**
  * A dish's part in a meal, from its name, portion and numbers.
@@ -39,7 +39,7 @@ export function partOf(dish, section = "") {
   if (isWholeBatch(dish)) return "batch";
   const declared = section && partOfSection(section);
   if (declared) return declared;
-  if (SPOONFUL.test(dish.portion ?? dish.name)) return "condiment";
+  if (isSpoonful(dish)) return "condiment";
 
   const name = readDishName(dish.name);
   if (!name.head) return ENTREE.test(section) ? "main" : partByNumbers(dish);
@@ -58,7 +58,7 @@ function partByNumbers(dish) {
 
   if (fat >= 0.7 && dish.proteinG < 12) return "condiment";
   if (isUnder(dish, 80) && dish.proteinG < 2) return "condiment";
-  if (isSugary(dish) && GLASSFUL.test(dish.portion ?? "")) return "drink";
+  if (isSugary(dish) && isGlassful(dish)) return "drink";
   if (dish.fatG === 0 && protein < 0.03) return "drink";
   if (isSugary(dish) && dish.proteinG < 15 && !isUnder(dish, 80)) return "dessert";
   if (hasNumbersOfAMain(dish) || (!isUnder(dish, 250) && isHearty(dish, 8) && protein >= 0.09)) return "main";
@@ -70,18 +70,20 @@ function partByName(dish, { foods, head }) {
   const names = (...kinds) => foods.some(({ kind }) => kinds.includes(kind));
   const namesProtein = names(...PROTEIN_KINDS);
 
-  // "Cider Glazed Halibut" ends in a food that we have no word for.
+  // "Cider Glazed Branzino" ends in a food that we have no word for.
   if (!head.isLast && COOKED.test(dish.name) && isHearty(dish, 15) && head.kind !== "flavor") return "main";
 
   switch (head.kind) {
     case "drink":
       return "drink";
     case "dessert": {
+      if (!SWEET_OR_SAVORY.includes(head.word)) return "dessert";
+      if (names("protein", "meatless", "pulse") && energyFrom(dish, "proteinG") >= PROTEIN_SHARE_OF_A_MAIN)
+        return "main";
       const maybeSavory =
         (head.word === "pie" && energyFrom(dish, "proteinG") > 0.14) ||
-        namesProtein ||
-        names("meal", "entree", "starch", "pulse", "vegetable");
-      return SWEET_OR_SAVORY.includes(head.word) && maybeSavory && hasNumbersOfAMain(dish) ? "main" : "dessert";
+        names("cured", "meal", "entree", "starch", "vegetable");
+      return maybeSavory && hasNumbersOfAMain(dish) ? "main" : "dessert";
     }
     case "sauce":
       return namesProtein && isHearty(dish, 15) && dish.proteinG > Math.min(dish.fatG, 20) ? "main" : "condiment";
@@ -93,7 +95,7 @@ function partByName(dish, { foods, head }) {
   if (ENTREE.test(dish.portion ?? "")) return "main";
   if (head.kind === "soup") return isHearty(dish, 10) && !isUnder(dish, 180) ? "main" : "side";
   if (head.kind === "fruit" && !namesProtein) return names("drink") ? "drink" : partOfFruit(dish, head);
-  if (COLD_CUTS.includes(head.word) && isUnder(dish, /\bdeli\b/i.test(dish.station) ? 130 : 80)) return "condiment";
+  if (isColdCut(dish, head)) return "condiment";
   if (CUT_FOR_TOPPING.test(dish.name) && !COOKED.test(dish.name) && !names("salad", "meal", "starch")) {
     if (isUnder(dish, 100) || head.word === "bacon") return "condiment";
     if (isUnder(dish, 130) && namesProtein) return "side";
@@ -103,27 +105,39 @@ function partByName(dish, { foods, head }) {
   if (names("meal", "entree") && ![...STARCH_KINDS, "vegetable", "garnish"].includes(head.kind)) {
     return isUnder(dish, 90) ? "side" : "main";
   }
-  return partByKind(dish, head, { names, hasMore: foods.some(({ kind }) => kind !== head.kind) });
+  if (ONE_DISH_MEAL.test(dish.name) && (namesProtein || names("pulse")) && isHearty(dish, 6)) return "main";
+  return partByKind(dish, { foods, head }, names);
 }
 
-function partByKind(dish, head, { names, hasMore }) {
+function isColdCut(dish, head) {
+  if (!COLD_CUTS.includes(head.word)) return false;
+  if (/\bdeli\b/i.test(dish.station)) return isUnder(dish, 130);
+  // A small chicken breast is still served hot.
+  return isUnder(dish, /chicken/i.test(dish.name) ? 55 : 80);
+}
+
+function partByKind(dish, { foods, head }, names) {
   switch (head.kind) {
     case "breakfast":
     case "pot":
-      return isUnder(dish, 90) ? "side" : "main";
+      return isUnder(dish, 60) ? "side" : "main";
     case "protein":
-      return dish.kcal === null || isHearty(dish, 7) ? "main" : "side";
+      return dish.kcal === null || dish.proteinG >= 9 || isHearty(dish, 6) ? "main" : "side";
     case "meatless":
-      return dish.proteinG >= (head.word.startsWith("egg") ? 8 : 6) ? "main" : "side";
+      if (head.word.startsWith("egg")) return dish.proteinG >= 8 ? "main" : "side";
+      return dish.proteinG >= 6 || isHearty(dish, 4) ? "main" : "side";
     case "pulse":
       if (isHearty(dish, 9)) return "main";
       return names("starch") ? "starch" : "side";
     case "starch":
-      if (names("vegetable", "pulse") && !isUnder(dish, 250) && isHearty(dish, 7)) return "main";
-      return !isUnder(dish, 300) && isHearty(dish, 10) && (hasMore || dish.fatG >= 8) ? "main" : "starch";
-    case "snack":
+      return isStarchAMeal(dish, { foods, head }, names) ? "main" : "starch";
     case "tableBread":
     case "plainBread":
+      // A "Tuna Baguette" is a sandwich.
+      return names("protein", "cured", "pulse", "vegetable", "meal") && !isUnder(dish, 200) && isHearty(dish, 9)
+        ? "main"
+        : "starch";
+    case "snack":
       return "starch";
     case "salad":
       if (isHearty(dish, 12)) return "main";
@@ -135,13 +149,23 @@ function partByKind(dish, head, { names, hasMore }) {
       if (COOKED.test(dish.name) || LEAFY_BASES.includes(head.word)) return "vegetable";
       return isUnder(dish, 20) || !names("vegetable") ? "condiment" : "vegetable";
     case "flavor": {
-      // "Lemon Sole" and "Cheese Pide" are mains that we have no word for. Cheese, nuts and salami have no carbs.
+      // "Lemon Turbot" and "Cheese Pide" are mains that we have no word for. Cheese, nuts and salami have no carbs.
       const isADish = dish.carbsG >= 20 || (!head.isLast && dish.proteinG > dish.fatG * 1.5);
       return isADish && hasNumbersOfAMain(dish) && energyFrom(dish, "fatG") < 0.6 ? "main" : "condiment";
     }
     default:
       return "side";
   }
+}
+
+/** Pasta in a sauce, or rice or potatoes with enough else in them. */
+function isStarchAMeal(dish, { foods, head }, names) {
+  if (isUnder(dish, 200) || !isHearty(dish, 6)) return false;
+  const hasSauce = names("pot", "meal") || foods.some(({ word }) => PASTA_SAUCES.includes(word));
+  if (PASTAS.includes(head.word) && (hasSauce || /\bbaked?\b/i.test(dish.name))) return true;
+  if (dish.proteinG < 7) return false;
+  if (names("protein", "cured") || (names("vegetable", "pulse") && !isUnder(dish, 250))) return true;
+  return !isUnder(dish, 300) && isHearty(dish, 10) && (foods.some(({ kind }) => kind !== "starch") || dish.fatG >= 8);
 }
 
 /** Fruit lends its name to dressings, drinks and sweets, whose numbers give them away. */
@@ -152,11 +176,4 @@ function partOfFruit(dish, head) {
   const part = partByNumbers(dish);
   if (part !== "side") return part;
   return energyFrom(dish, "fatG") > 0.55 ? "condiment" : "dessert";
-}
-
-/** Kitchens sometimes publish a recipe's yield as one serving: more than anyone eats, or more grams than it weighs. */
-function isWholeBatch({ kcal, proteinG, carbsG, fatG, portion }) {
-  if (kcal > 1300 || proteinG > 100 || (carbsG > 130 && fatG < 10) || BATCH_PORTION.test(portion ?? "")) return true;
-  const ounces = /^(\d+(?:\.\d+)?) ?(?:oz|ounce)/i.exec(portion ?? "")?.[1];
-  return ounces > 1 && proteinG + carbsG + fatG > ounces * GRAMS_PER_OUNCE * 1.1;
 }

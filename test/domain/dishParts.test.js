@@ -19,7 +19,7 @@ test("a dish's part goes by what its name ends in, its portion and its numbers",
       dish("Trout with Mango Salsa", 200, 26),
       dish("Eggplant Parmesan", 320, 11),
       dish("Turkey Pot Pie", 450, 19),
-      dish("Lemon Sole", 160, 24),
+      dish("Lemon Turbot", 160, 24),
       dish("Peanut Butter & Jelly Sandwich", 390, 11),
       dish("Caprese on Ciabatta", 480, 20),
       dish("Pumpkin Ravioli", 340, 11),
@@ -46,6 +46,8 @@ test("a dish's part goes by what its name ends in, its portion and its numbers",
       dish("Lamb Stew", 2800, 90),
       withMacros("Steamed Rice", 820, 16, 180, 2),
       dish("Pulled Pork", 700, 80, { portion: "2 oz" }),
+      dish("Three Bean Salad", 880, 30, { portion: "1000 grams" }),
+      dish("Turkey Gravy", 900, 24, { portion: "2 quarts" }),
     ],
   });
 });
@@ -59,15 +61,29 @@ test("a shell, a bun or an empty wrap is no dish", () => {
   });
 });
 
+test("a small helping of fish, pasta in a sauce and a filled roll are mains", () => {
+  assertParts({
+    main: [
+      dish("Broiled Perch", 65, 12),
+      dish("Smoky Chicken Breast", 70, 13),
+      dish("Tuna Cake", 85, 9),
+      dish("Rotini Pomodoro", 240, 7),
+      dish("Turkey Rice Casserole", 160, 9),
+      dish("Ham and Brie Baguette", 290, 11),
+    ],
+    starch: [dish("Rotini", 240, 7), dish("Baguette", 290, 11), dish("Egg Bagel", 280, 10)],
+  });
+});
+
 test("numbers overrule a misleading name", () => {
   assertParts({
     main: [
       dish("Salmon Cakes", 280, 20),
       dish("White Pie", 330, 14),
       dish("Taco Bar", 520, 26),
-      dish("Cider Glazed Halibut", 210, 28),
+      dish("Cider Glazed Branzino", 210, 28),
       withMacros("Orange Roughy", 110, 22, 0, 1),
-      dish("Mushroom Wellington", 380, 9),
+      dish("Mushroom Pithivier", 380, 9),
     ],
     dessert: [withMacros("Bananas Foster", 310, 2, 52, 11), dish("Peanut Butter Pie", 480, 14)],
     drink: [withMacros("Orange Crush", 160, 0, 43, 0)],

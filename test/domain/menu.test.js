@@ -62,10 +62,10 @@ test("no spelling lets an allergen through, and peanuts, tree nuts, fish and she
     "wheat,gluten": ["Wheat", "Cereals containing gluten"],
     gluten: ["Barley", "Oats"],
     soy: ["Soybean", "Soya"],
-    fish: ["Finfish", "Anchovies"],
-    shellfish: ["Shellfish", "Shell fish", "Shelfish", "Crustaceans", "Molluscs"],
+    fish: ["Finfish", "Anchovies", "Haddock", "Mahi Mahi"],
+    shellfish: ["Shellfish", "Shell fish", "Shelfish", "Crustaceans", "Molluscs", "Calamari"],
     "fish,shellfish": ["Seafood"],
-    sesame: ["Sesame Seeds"],
+    sesame: ["Sesame Seeds", "Tahini"],
     "": ["Eggplant", "Nutmeg", "Garlic", "Veggies", "Pork", "Sulphites", "May contain mustard"],
   };
   for (const [expected, labels] of Object.entries(spellings)) {
