@@ -4,9 +4,8 @@ import { dishKey, readDishName } from "./dishName.js";
 import { PLATE_PARTS, partOf } from "./dishParts.js";
 import { BREAD_KINDS } from "./foodWords.js";
 import { HEADLINE_KEYS, hasKnownNumbers, toOneDecimal } from "./nutrients.js";
+import { tastiestPlate } from "./plateChoice.js";
 import { PLATE_GOALS } from "./plateGoals.js";
-import { findAnyPlate } from "./plateSearch.js";
-import { tastiestPlate } from "./plateTaste.js";
 
 /**
  * Three or four of one meal's `menuItems` that make a meal and meet the goal, main first.
@@ -40,16 +39,15 @@ export function suggestPlate(menuItems, goal, { seed = 0, diets = [], avoid = []
     isNew: (plate) => !shown.has(signature(plate.map(({ key }) => key))),
   };
 
-  const anyPlate = findAnyPlate(problem);
-  if (!anyPlate) return null;
-  return tastiestPlate(problem, anyPlate, { seed, lastKeys: shownKeys.at(-1) ?? [] })
-    .sort((a, b) => PLATE_PARTS.indexOf(a.part) - PLATE_PARTS.indexOf(b.part) || b.kcal - a.kcal)
-    .map(({ dish }) => dish);
+  const plate = tastiestPlate(problem, { seed, shownKeys });
+  return plate && plate.sort(mainFirst).map(({ dish }) => dish);
 }
 
 /** `{kcal, proteinG, carbsG, fatG}` for a whole plate. */
 export const plateTotals = (plate) =>
   Object.fromEntries(HEADLINE_KEYS.map((key) => [key, toOneDecimal(plate.reduce((sum, dish) => sum + dish[key], 0))]));
+
+const mainFirst = (a, b) => PLATE_PARTS.indexOf(a.part) - PLATE_PARTS.indexOf(b.part) || b.kcal - a.kcal;
 
 const signature = (keys) => keys.sort().join("\n");
 

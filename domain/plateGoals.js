@@ -43,6 +43,17 @@ export const meetsGoal = (goal, kcal, proteinG) =>
   isWithin(kcal, goal.leastKcal, goal.mostKcal) &&
   isWithin(proteinG, gramsAt(goal.leastProtein, kcal), gramsAt(goal.mostProtein, kcal));
 
+/** Gives a quick test of whether a plate with these totals might meet the goal with up to `count` more of `dishes`. */
+export function mayReachGoal({ leastKcal, mostKcal, leastProtein }, dishes) {
+  const most = (measure) => dishes.reduce((greatest, dish) => Math.max(greatest, measure(dish)), 0) + ROUNDING_SLACK;
+  const kcalToGain = most(({ kcal }) => kcal);
+  const proteinToGain = most(({ kcal, proteinG }) => proteinG - leastProtein.perKcal * kcal);
+  return (kcal, proteinG, count) =>
+    kcal < mostKcal &&
+    kcal + kcalToGain * count >= leastKcal &&
+    proteinG + proteinToGain * count >= gramsAt(leastProtein, kcal);
+}
+
 /**
  * The goal as limits, `{measure, min, max}`, on sums that add up dish by dish, so that a search can rule out many
  * plates at once. The first three are the goal itself. The rest follow from those, and are chosen for these dishes.

@@ -1,40 +1,45 @@
-// Among the plates that meet a goal, picks one that a person would put together: a main, a vegetable or fruit, and
-// one starch. Each departure from that has a cost, and the cheapest plate wins. No cost is negative.
+// What a person would put together: a main, a vegetable or fruit, and one starch, that go with each other.
+// Each departure from that has a cost. No cost is negative, which the search in plateChoice.js relies on.
 import { veganCaveat } from "./diets.js";
-import { readDishName } from "./dishName.js";
-import { PROTEIN_KINDS } from "./foodWords.js";
-import { PLATE_SIZES, meetsGoal } from "./plateGoals.js";
+import { traitsOf } from "./dishTraits.js";
 
-const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 3.5 };
-const COST_OF_REPEAT = { main: 5, vegetable: 0.6, fruit: 2.5, starch: 10, side: 1.5, dessert: 9 };
-const COST = {
+/** For each main after the first, before it is known which. Most also cost a repeat. */
+export const COST_OF_ANOTHER_MAIN = 3;
+
+const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 4 };
+const COST_OF_REPEAT = { main: 6, vegetable: 0.8, fruit: 2.5, starch: 10, side: 2.5, dessert: 9 };
+const COST_OF_DISH = {
   chance: 2,
-  onLastPlate: 1.5,
+  mainShownLast: 4.5,
+  sideShownLast: 1.2,
   slightMain: 1.5,
+  mainForAnotherMeal: 2,
   mouthful: 1.5,
   doubtfulVeganTag: 2,
   unknownMain: 0.7,
   unknownSide: 6,
-  bareStarch: 2.5,
+  bareStarch: 3,
   fries: 0.8,
-  meatOnTheSide: 4,
-  mainAsASide: 1,
+};
+const COST_OF_PAIR = {
   twoStarchyMains: 1.25,
   sameFoodTwice: 3.5,
+  meatOnTheSide: 4,
   starchWithStarchyMain: 2.5,
-  breadWithStarchyMain: 6,
-  sweetWithSavory: 3,
-  noProduce: 5,
-  noStarch: 1.5,
-  perKcalShortOfAMeal: 1 / 50,
+  grainOrBreadWithStarchyMain: 6,
+  wrongStarchForAPot: 2,
+  wrongTimeOfDay: 3,
 };
-const PASTA = /^(pasta|noodle|penne|ziti|farfalle|fusilli|cavatappi|.+(ini|oni|etti|ine))$/;
-const KCAL_OF_A_MEAL = 350;
-const [FEWEST, MOST] = PLATE_SIZES;
-
-// Bounds the time on a huge menu. The plate that is best by then still meets the goal.
-const MOST_STEPS = 40_000;
-const STEPS_TO_WEIGH_A_DISH = 8;
+const COST_OF_PLATE = {
+  // A kitchen plans each station's dishes to go together, and each station has its own line.
+  anotherStation: 0.8,
+  noProduce: 5,
+  noStarch: 2,
+  perKcalShortOfAMeal: 1 / 50,
+  perGramShortOfProtein: 1 / 5,
+};
+const A_MEAL = { kcal: 350, proteinG: 15 };
+const FADING_PER_SHUFFLE = 0.7;
 
 /** A steady number from 0 to 1 for this seed and name (FNV-1a, then a MurmurHash3 mix). */
 function chance(seed, key) {
@@ -45,107 +50,97 @@ function chance(seed, key) {
   return ((hash ^ (hash >>> 13)) >>> 0) / 2 ** 32;
 }
 
-function withTaste(candidate, { seed, lastKeys }) {
-  const { key, slot, part, isMain, kcal, proteinG, dish } = candidate;
-  const name = readDishName(dish.name);
-  const { kind, word: head } = name.head ?? {};
-  // Sliced bread and boiled pasta wait for a filling or a sauce, which a plate leaves off.
-  const isBare = kind === "plainBread" || kind === "snack" || (dish.fatG < 3 && PASTA.test(head));
-  const wantsRice = ["pot", "pulse"].includes(kind) && !name.foods.some((food) => food.kind === "starch");
-  const starchyMain = isMain && ((dish.carbsG >= 25 && !wantsRice) || kind === "meal" || kind === "breakfast");
+/** A candidate with its traits and its own `cost`. `shownKeys` has the dishes of each plate shown, the latest last. */
+export function withTaste(candidate, { seed, shownKeys }) {
+  const { dish, key, slot, part, isMain, kcal, proteinG } = candidate;
+  const traits = traitsOf(candidate);
+  const cost = costOfDish(candidate, traits) + costOfShowingAgain(candidate, shownKeys);
+  return {
+    dish,
+    key,
+    slot,
+    part,
+    isMain,
+    kcal,
+    proteinG,
+    traits,
+    cost: cost + COST_OF_DISH.chance * chance(seed, key),
+  };
+}
+
+function costOfDish({ dish, part, isMain, kcal, proteinG }, { kind, isProduce, isBare, isFries, isMorningFood }) {
   const isUnplaced = !kind || (part === "dessert" && kind !== "dessert");
-  const cost =
+  return (
     COST_OF_PART[part] +
-    COST.chance * chance(seed, key) +
-    (lastKeys.includes(key) ? COST.onLastPlate : 0) +
-    (isMain && (kcal < 120 || proteinG < 6 || kind === "pulse") ? COST.slightMain : 0) +
-    (kcal < (part === "vegetable" || part === "fruit" ? 20 : 45) ? COST.mouthful : 0) +
-    (veganCaveat(dish) ? COST.doubtfulVeganTag : 0) +
-    (isUnplaced ? COST[isMain ? "unknownMain" : "unknownSide"] : 0) +
-    (part === "starch" && isBare ? COST.bareStarch : 0) +
-    (head === "fry" || head === "tot" ? COST.fries : 0);
-  const meatSide = part === "side" && kind !== "soup" && name.foods.some((food) => PROTEIN_KINDS.includes(food.kind));
-  const foods = name.foods.map(({ word }) => word);
-  return { dish, key, slot, part, isMain, kcal, proteinG, kind, head, foods, starchyMain, meatSide, cost };
+    (isMain && (kcal < 120 || proteinG < 6 || kind === "pulse") ? COST_OF_DISH.slightMain : 0) +
+    (isMain && dish.meal === (isMorningFood ? "dinner" : "breakfast") ? COST_OF_DISH.mainForAnotherMeal : 0) +
+    (kcal < (isProduce ? 20 : 45) ? COST_OF_DISH.mouthful : 0) +
+    (veganCaveat(dish) ? COST_OF_DISH.doubtfulVeganTag : 0) +
+    (isUnplaced ? COST_OF_DISH[isMain ? "unknownMain" : "unknownSide"] : 0) +
+    (isBare ? COST_OF_DISH.bareStarch : 0) +
+    (isFries ? COST_OF_DISH.fries : 0)
+  );
+}
+
+/** Shuffle should move on, above all from the main, and not swing between two plates. */
+function costOfShowingAgain({ key, isMain }, shownKeys) {
+  const shownAt = shownKeys.findLastIndex((keys) => keys.includes(key));
+  if (shownAt < 0) return 0;
+  const shufflesSince = shownKeys.length - 1 - shownAt;
+  return COST_OF_DISH[isMain ? "mainShownLast" : "sideShownLast"] * FADING_PER_SHUFFLE ** shufflesSince;
+}
+
+/** What one more dish costs, by itself and beside those on the plate. */
+export function costOfAdding(next, plate) {
+  let cost = next.cost;
+  let isAnotherStation = plate.length > 0;
+  for (const other of plate) {
+    cost += clash(other, next) + clash(next, other) + costOfRepeat(other, next);
+    if (other.dish.station === next.dish.station) isAnotherStation = false;
+  }
+  return isAnotherStation ? cost + COST_OF_PLATE.anotherStation : cost;
 }
 
 function clash(a, b) {
-  let cost = b.foods.includes(a.head) || (a.kind === "pulse" && b.kind === "pulse") ? COST.sameFoodTwice : 0;
-  if (a.starchyMain && b.part === "starch") {
-    cost += b.kind === "plainBread" ? COST.breadWithStarchyMain : COST.starchWithStarchyMain;
+  const isSameFood = b.traits.foods.includes(a.traits.head) || (a.traits.kind === "pulse" && b.traits.kind === "pulse");
+  return (isSameFood ? COST_OF_PAIR.sameFoodTwice : 0) + (a.isMain ? clashWithMain(a.traits, b.part, b.traits) : 0);
+}
+
+function clashWithMain(main, part, other) {
+  let cost = isForAnotherTimeOfDay(main, part, other) ? COST_OF_PAIR.wrongTimeOfDay : 0;
+  if (main.isStarchyMain && part === "starch") {
+    cost +=
+      COST_OF_PAIR[
+        other.isGrain || other.kind === "plainBread" ? "grainOrBreadWithStarchyMain" : "starchWithStarchyMain"
+      ];
   }
-  if (a.starchyMain && b.starchyMain) cost += COST.twoStarchyMains;
+  if (main.isStarchyMain && other.isStarchyMain) cost += COST_OF_PAIR.twoStarchyMains;
+  if (main.wantsRice && (other.isBare || other.isFries)) cost += COST_OF_PAIR.wrongStarchForAPot;
   // Bacon belongs beside eggs or pancakes, but not a scoop of egg salad beside a burger.
-  if (b.meatSide && a.isMain && a.dish.meal !== "breakfast") cost += COST.meatOnTheSide;
-  if (a.kind === "breakfast" && (b.part === "vegetable" || b.kind === "soup")) cost += COST.sweetWithSavory;
+  if (other.isMeatSide && !main.isMorningFood) cost += COST_OF_PAIR.meatOnTheSide;
   return cost;
 }
 
-/** Beans, lo mein or pancakes can be a meal's main, but beside chicken or eggs they are its side. */
-function goesBeside(main, { kind, dish }) {
-  if (kind === "pulse") return main.kind !== "pulse";
-  return !main.starchyMain && (kind === "breakfast" ? dish.meal === "breakfast" : kind === "starch" && dish.kcal < 350);
+function isForAnotherTimeOfDay(main, part, other) {
+  if (!main.isMorningFood) return other.isMorningFood;
+  return part === "vegetable" || other.kind === "soup" || other.isGrain;
 }
 
 function costOfRepeat(a, b) {
   if (a.part !== b.part) return 0;
-  return a.isMain && (goesBeside(a, b) || goesBeside(b, a)) ? COST.mainAsASide : COST_OF_REPEAT[a.part];
+  const isASide = a.isMain && (goesBeside(a.traits, b.traits) || goesBeside(b.traits, a.traits));
+  return isASide ? 0 : COST_OF_REPEAT[a.part];
 }
 
-const costOfAdding = (next, plate) =>
-  plate.reduce((cost, dish) => cost + clash(dish, next) + clash(next, dish) + costOfRepeat(dish, next), next.cost);
-
-const costOfGaps = (plate, kcal) =>
-  (plate.some(({ part }) => part === "vegetable" || part === "fruit") ? 0 : COST.noProduce) +
-  (plate.some(({ part, starchyMain }) => part === "starch" || starchyMain) ? 0 : COST.noStarch) +
-  Math.max(KCAL_OF_A_MEAL - kcal, 0) * COST.perKcalShortOfAMeal;
-
-const EMPTY = { plate: [], cost: 0, kcal: 0, proteinG: 0 };
-
-const adding = (draft, next) => ({
-  plate: [...draft.plate, next],
-  cost: draft.cost + costOfAdding(next, draft.plate),
-  kcal: draft.kcal + next.kcal,
-  proteinG: draft.proteinG + next.proteinG,
-});
-
-/**
- * The best plate that can be found, starting from a `fallback` that is known to meet the goal.
- * `variety` is the `seed`, and `lastKeys`: the dishes on the plate before, which a shuffle should move on from.
- */
-export function tastiestPlate({ kept, candidates, goal, isNew }, fallback, variety) {
-  const taste = (list) => list.map((candidate) => withTaste(candidate, variety));
-  const finished = (draft) => ({ plate: draft.plate, cost: draft.cost + costOfGaps(draft.plate, draft.kcal) });
-  const ranked = taste(candidates).sort((a, b) => a.cost - b.cost);
-  let best = finished(taste(fallback).reduce(adding, EMPTY));
-  let steps = 0;
-
-  // Tries each dish from `from` on in the next place. Dishes come cheapest first, so one too dear ends the loop.
-  function fill(draft, from, size, ceiling) {
-    const placesLeft = size - draft.plate.length;
-    if (placesLeft === 0) {
-      const done = finished(draft);
-      if (done.cost < best.cost && isNew(done.plate)) best = done;
-      return;
-    }
-    const needsMain = !draft.plate.some(({ isMain }) => isMain);
-    for (let index = from; index < ranked.length && steps < MOST_STEPS; index += 1) {
-      const next = ranked[index];
-      if (draft.cost + next.cost * (needsMain ? 1 : placesLeft) >= Math.min(best.cost, ceiling)) break;
-      if (needsMain && !next.isMain) continue;
-      steps += 1;
-      const kcal = draft.kcal + next.kcal;
-      if (placesLeft === 1 ? !meetsGoal(goal, kcal, draft.proteinG + next.proteinG) : kcal > goal.mostKcal) continue;
-      if (draft.plate.some(({ slot }) => slot === next.slot)) continue;
-      steps += STEPS_TO_WEIGH_A_DISH;
-      fill(adding(draft, next), needsMain ? 0 : index + 1, size, ceiling);
-    }
-  }
-
-  // Good plates are looked for first, around every main, so that the steps are not all spent on one main's poor ones.
-  const start = taste(kept).reduce(adding, EMPTY);
-  for (let ceiling = 0.5; ceiling / 2 < best.cost; ceiling *= 2) {
-    for (let size = Math.max(FEWEST, kept.length + 1); size <= MOST; size += 1) fill(start, 0, size, ceiling);
-  }
-  return best.plate;
+/** Beans, lo mein or pancakes can be a meal's main, but beside chicken or eggs they are its side. */
+function goesBeside(main, { kind }) {
+  if (kind === "pulse") return main.kind !== "pulse";
+  return !main.isStarchyMain && kind === (main.isMorningFood ? "breakfast" : "starch");
 }
+
+/** What a finished plate lacks. */
+export const costOfGaps = ({ plate, kcal, proteinG }) =>
+  (plate.some(({ traits }) => traits.isProduce) ? 0 : COST_OF_PLATE.noProduce) +
+  (plate.some(({ part, traits }) => part === "starch" || traits.isStarchyMain) ? 0 : COST_OF_PLATE.noStarch) +
+  Math.max(A_MEAL.kcal - kcal, 0) * COST_OF_PLATE.perKcalShortOfAMeal +
+  Math.max(A_MEAL.proteinG - proteinG, 0) * COST_OF_PLATE.perGramShortOfProtein;

@@ -89,6 +89,8 @@ test("every plate meets its goal, chips and allergens, and there is none only wh
   assert.ok(outcomes.plates > 500 && outcomes.none > 500, JSON.stringify(outcomes));
 });
 
+const forEachSeed = (check) => Array.from({ length: 30 }, (_, seed) => check(seed));
+
 const DINNER = [
   dish("Roast Chicken", 280, 34),
   dish("Baked Cod", 190, 30),
@@ -121,21 +123,55 @@ test("two breads and ham is not a plate, and neither is mustard with two dressin
 test("a second main, a meat side or a dish that we cannot place is a last resort", () => {
   const meal = [dish("Lamb Vindaloo", 300, 24), dish("Aloo Gobi", 90, 3), dish("Chapati", 100, 3)];
   const others = [dish("Lemon Tofu", 100, 9), dish("Egg Salad", 100, 5), dish("Ssamjang", 60, 3, { fatG: 2 })];
-  for (let seed = 0; seed < 30; seed += 1) {
+  forEachSeed((seed) => {
     assert.deepEqual(suggestPlate([...others, ...meal], "lighter", { seed, keep: [meal[0]] }), meal);
-  }
+  });
 });
 
 test("a curry comes with rice, though it has carbs of its own", () => {
   const menu = [dish("Chana Masala", 240, 10, { carbsG: 34 }), dish("Aloo Gobi", 160, 4), dish("Jeera Rice", 200, 4)];
-  for (let seed = 0; seed < 30; seed += 1) {
+  forEachSeed((seed) => {
     const plate = suggestPlate(
       [...menu, dish("Black Beans", 130, 8)].map((item) => ({ ...item, tags: ["vegan"] })),
       "plant_based",
       { seed },
     );
     assert.deepEqual(namesOf(plate), namesOf(menu));
-  }
+  });
+});
+
+test("a main comes with the sides of its own station, more often than not", () => {
+  const menu = [
+    ...[dish("Roast Chicken", 280, 34), dish("Glazed Carrots", 70, 1), dish("Mashed Potatoes", 210, 4)],
+    ...[dish("Bok Choy", 70, 1, { station: "Wok" }), dish("Jasmine Rice", 210, 4, { station: "Wok" })],
+  ];
+  const sides = forEachSeed((seed) => suggestPlate(menu, "balanced", { seed }).slice(1)).flat();
+  assert.ok(sides.filter(({ station }) => station === "Wok").length < sides.length / 3);
+});
+
+test("eggs come with fruit and potatoes, and yogurt stays away from the roast", () => {
+  const brunch = [
+    ...[dish("Scrambled Eggs", 190, 14), dish("Melon", 50, 1, { fatG: 0 }), dish("Roasted Potatoes", 150, 3)],
+    ...[dish("Roast Chicken", 200, 30), dish("Green Beans", 50, 2), dish("Greek Yogurt", 90, 10)],
+    ...[dish("Brown Rice", 150, 3), dish("Tomato Soup", 90, 3)],
+  ];
+  forEachSeed((seed) => {
+    assert.deepEqual(suggestPlate(brunch, "lighter", { seed, keep: [brunch[0]] }), brunch.slice(0, 3));
+    assert.ok(!suggestPlate(brunch, "lighter", { seed, keep: [brunch[3]] }).includes(brunch[5]));
+  });
+});
+
+test("Shuffle moves on to another main", () => {
+  forEachSeed((seed) => {
+    const first = suggestPlate(DINNER, "high_protein", { seed });
+    assert.notEqual(suggestPlate(DINNER, "high_protein", { seed, except: [first] })[0], first[0]);
+  });
+});
+
+test("a plate is found even where there is no time to weigh its dishes", () => {
+  const tooRich = Array.from({ length: 1197 }, (_, index) => dish(`Burger ${index}`, 201 + (index % 40), 20));
+  const light = ["Lemon Tofu", "Chili Tofu", "Miso Tofu"].map((name) => dish(name, 160, 5));
+  assert.deepEqual(new Set(suggestPlate([...tooRich, ...light], "lighter")), new Set(light));
 });
 
 test("the one plate among 1,200 dishes is found", () => {
