@@ -54,16 +54,19 @@ export const deleteLongPast = (db, ids, now) =>
     DELETE FROM events WHERE id = ANY(${ids}::uuid[]) AND ends_at < ${new Date(now)}::timestamptz - interval '1 year'
       AND NOT EXISTS (SELECT FROM saves WHERE event_id = events.id)`);
 
+const mayBeGame = sql`(category = 'sports' OR source_type = 'athletics' OR title ILIKE '% vs%')`;
+
 /** Imported events that could have a twin: games, whatever starts with another source's event, and cards that had one. */
 export const listPossibleTwins = (db) =>
   db.rows(sql`
     SELECT id, source_id AS "sourceId", source_type AS "sourceType", title, location, category, cancelled,
       ${millis(sql`starts_at`)} AS start, all_day AS "allDay", duplicate_of AS "duplicateOf", created_at AS "createdAt",
       hidden_by_moderator AS "hiddenByModerator", category_corrected AS "categoryCorrected",
-      removed_at_source AS removed, EXISTS (SELECT FROM saves WHERE event_id = events.id) AS saved
+      removed_at_source AS removed, ${mayBeGame} AS "mayBeGame",
+      EXISTS (SELECT FROM saves WHERE event_id = events.id) AS saved
     FROM events
     WHERE source_id IS NOT NULL AND (
-      category = 'sports' OR duplicate_of IS NOT NULL
+      ${mayBeGame} OR duplicate_of IS NOT NULL
       OR id IN (SELECT duplicate_of FROM events WHERE duplicate_of IS NOT NULL)
       OR starts_at IN (SELECT starts_at FROM events GROUP BY starts_at HAVING min(source_id) <> max(source_id)))`);
 
