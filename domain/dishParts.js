@@ -15,6 +15,7 @@ const SWEET_OR_SAVORY = ["cake", "pie", "tart", "bar", "muffin", "turnover", "pa
 const ONE_DISH_MEAL = /\b(casserole|bake|hotdish)\b/i;
 const PASTA_SAUCES = ["marinara", "alfredo", "pomodoro", "carbonara", "arrabbiata", "puttanesca", "pesto", "sauce"];
 const COLD_CUTS = ["ham", "turkey", "breast", "beef", "pastrami"];
+const FILLING_KINDS = ["protein", "cured", "pulse", "vegetable", "salad", "meal"];
 const LEAFY_BASES = ["greens", "spring mix"];
 const PROTEIN_SHARE_OF_A_MAIN = 0.115;
 
@@ -134,9 +135,7 @@ function partByKind(dish, { foods, head }, names) {
     case "tableBread":
     case "plainBread":
       // A "Tuna Baguette" is a sandwich.
-      return names("protein", "cured", "pulse", "vegetable", "meal") && !isUnder(dish, 200) && isHearty(dish, 9)
-        ? "main"
-        : "starch";
+      return names(...FILLING_KINDS) && !isUnder(dish, 200) && isHearty(dish, 7) ? "main" : "starch";
     case "snack":
       return "starch";
     case "salad":

@@ -30,6 +30,7 @@ export function traitsOf({ dish, key, part, isMain }) {
     // Sliced bread and boiled pasta wait for a filling or a sauce, which a plate leaves off.
     isBare: isStarch && (kind === "plainBread" || kind === "snack" || isPlainPasta),
     isFries: isStarch && FRIES.includes(head),
+    isPotato: isStarch && (head === "potato" || FRIES.includes(head)),
     isGrain: isStarch && isGrain(head),
     isMeatSide: part === "side" && kind !== "soup" && name.foods.some((food) => PROTEIN_KINDS.includes(food.kind)),
     isMorningFood:

@@ -6,8 +6,8 @@ import { traitsOf } from "./dishTraits.js";
 /** For each main after the first, before it is known which. Most also cost a repeat. */
 export const COST_OF_ANOTHER_MAIN = 3;
 
-const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 4 };
-const COST_OF_REPEAT = { main: 6, vegetable: 0.8, fruit: 2.5, starch: 10, side: 2.5, dessert: 9 };
+const COST_OF_PART = { main: 0, vegetable: 0, fruit: 0.4, starch: 0, side: 0.9, dessert: 6 };
+const COST_OF_REPEAT = { main: 6, vegetable: 0.8, fruit: 2.5, starch: 12, side: 2.5, dessert: 9 };
 const COST_OF_DISH = {
   chance: 2,
   mainShownLast: 4.5,
@@ -18,7 +18,7 @@ const COST_OF_DISH = {
   doubtfulVeganTag: 2,
   unknownMain: 0.7,
   unknownSide: 6,
-  bareStarch: 3,
+  bareStarch: 3.5,
   fries: 0.8,
 };
 const COST_OF_PAIR = {
@@ -33,7 +33,7 @@ const COST_OF_PAIR = {
 const COST_OF_PLATE = {
   // A kitchen plans each station's dishes to go together, and each station has its own line.
   anotherStation: 0.8,
-  noProduce: 5,
+  noProduce: 7,
   noStarch: 2,
   perKcalShortOfAMeal: 1 / 50,
   perGramShortOfProtein: 1 / 5,
@@ -115,7 +115,7 @@ function clashWithMain(main, part, other) {
       ];
   }
   if (main.isStarchyMain && other.isStarchyMain) cost += COST_OF_PAIR.twoStarchyMains;
-  if (main.wantsRice && (other.isBare || other.isFries)) cost += COST_OF_PAIR.wrongStarchForAPot;
+  if (main.wantsRice && (other.isBare || other.isPotato)) cost += COST_OF_PAIR.wrongStarchForAPot;
   // Bacon belongs beside eggs or pancakes, but not a scoop of egg salad beside a burger.
   if (other.isMeatSide && !main.isMorningFood) cost += COST_OF_PAIR.meatOnTheSide;
   return cost;
