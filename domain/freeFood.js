@@ -1,14 +1,14 @@
 import { lowerCase, words, wordsSource } from "./wordPatterns.js";
 
 // Things that an announcement hardly ever names unless it is handing them out.
-const TREATS = `snack, refreshment, pizza, (?:sweet |tasty |a )treat, treats, (?:light|small) bite, appetizer, hors d'oeuvre,
+const TREATS = `snack(?:ing on)?, refreshment, pizza, (?:sweet |tasty |a )treat, treats, (?:light|small) bite, appetizer, hors d'oeuvre,
   do(?:ugh)?nut, bagel, cookie, cupcake, brownie, pastrie, dessert, ice cream, gelato, popsicle, popcorn, s'more, boba,
   bubble tea, hot (?:chocolate|cocoa), pancake, waffle, taco, burrito, nacho, sandwiche, churro, sundae, muffin, sweets,
   samosa, empanada, boxed lunch(?:es)?`;
-// Things that it may just as well study, sell or name a time of day by.
+// Things that it may just as well study, sell or name a time of day by. Coffee or tea alone is not food.
 const MEALS = `food, meal, breakfast, brunch, lunch(?:es|eon)?, dinner, supper, iftar, feast, buffet, bbq, barbecue, cookout,
   cake, pie, candy, chocolate, cereal, fruit, soup, chili, pasta, ramen, sushi, dumpling, dim sum, burger, hot dog, wings,
-  nugget, chips, cuisine, coffee, chai, smoothie, chick-fil-a, chipotle, qdoba, panera`;
+  nugget, chips, cuisine, smoothie, chick-fil-a, chipotle, qdoba, panera`;
 
 const FOOD = wordsSource(`${TREATS}, ${MEALS}`);
 const ANY_FOOD = new RegExp(FOOD);
@@ -19,13 +19,16 @@ const NOT_AN_OFFER = words(
   `\\w+-free, (?:gluten|dairy|nut|sugar|allergen|alcohol|meat|feel) free, free (?:admission|entry|parking|and open|to \\w+|event),
   (?:canned|non-?perishable) food, (?:food|meal|snack)[ -](?:drive|bank|pantr(?:y|ie)|donation|packing|plan|swipe|prep|kit|item),
   food[ -](?:(?:in)?security|waste|system|science|safety|production|justice|policy|industry|access|studie|allerg(?:y|ie)),
-  food (?:for thought|court|service|desert|vendor|and agriculture), (?:coffee|ice cream|donut|pizza) (?:shop|house),
+  food (?:for thought|court|service|desert|vendor|and agriculture), (?:ice cream|donut|pizza) (?:shop|house),
   (?:lunch|dinner) (?:break|hour|time), (?:after|before|your) (?:lunch|dinner|breakfast), (?:browser|uses|third.party) cookie,
-  free (?:speech|will|trade|market), taco bell, (?:snack|food)s? (?:is|are) (?:welcome|allowed)`,
+  free (?:speech|will|trade|market), taco bell, (?:snack|food)s? (?:is|are) welcome, fruit punch, yarn cake,
+  (?:popcorn|waffle) stitch(?:es)?, cookie.cutter, pie (?:an?|your|in the face|chart)`,
   "g",
 );
 const SAID_FREE = [
-  new RegExp(`\\b(?:free|complimentary)(?: [\\w'&-]+,?){0,3}? ${FOOD}(?<!\\b(?:on|about|of|for|in|at) (?:\\w+ )?\\w+)`),
+  new RegExp(
+    `\\b(?:free(?:,(?= \\w+ (?:dinner|lunch|meal)))?|complimentary)(?: [\\w'&-]+,?){0,3}? ${FOOD}(?<!\\b(?:on|about|of|for|in|at) (?:\\w+ )?\\w+)`,
+  ),
   near(FOOD, 20, wordsSource("(?:is|are|be|for) free, on us, on the house, at no (?:cost|charge), free of charge")),
 ];
 const PROVIDED = near(
@@ -55,14 +58,20 @@ const INVITED = [
 const DENIED = new RegExp(
   `\\b(?:no|without|not (?:be )?(?:provid|serv|includ|offer|hav)\\w+) (?:free |outside |any )?${FOOD}|${FOOD}.{0,25}?(?:\\bnot|n't) (?:be )?(?:provided|served|included|allowed|permitted|available|free)`,
 );
+const FOR_OTHERS = near(FOOD, 20, wordsSource("(?:for|to) (?:\\w+ ){1,2}in need, (?:for|to) the (?:homeless|hungry)"));
+const ALLOWED = near(FOOD, 45, wordsSource("(?:is|are|be) (?:allowed|permitted)"));
 const PAID =
-  /\$ ?[1-9]|\b(?:purchase|for sale|sell|selling|sold|buy|concessions?|pre-?order|own expense|on your own)\b/;
+  /\$ ?[1-9]|\b(?:purchase|for sale|sell|selling|sold|buy|concessions?|pre-?order|own expense|on your own|transportation.{0,40} gear)\b/;
 const BROUGHT_OR_DISCUSSED = words(
-  "(?<!ll )bring(?:ing)?(?! \\w+ (?:friend|appetite)), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|physics|chemistry|economics|future) of, about \\w+, through",
+  "(?<!ll )bring(?:ing)?(?! \\w+ (?:friend|appetite)), byo\\w*, brown.bag, potluck, donat(?:e|ing|ion), collecting, food truck, (?:history|science|physics|chemistry|economics|future) of, about \\w+, through, identify, how to (?:choose|pick|plan|pack)",
 );
 // Food at such an event is part of what one pays for, unless it is called free.
 const PAID_EVENT =
   /\b(?:bake|cookie|donut|doughnut|food|boba) sale|\b(?:dine.(?:to|and).donate|percentage night|proceeds|benefit (?:gala|dinner)|included (?:with|in) (?:\w+ )?(?:registration|ticket|admission|price))\b|\b(?:tickets?|cost|fee|admission|price|registration)\b[^.\n]{0,40}\$ ?[1-9]|\$\d+(?:\.\d\d)? ?(?:per|each|a person|for|at the door|\/)/;
+// There one "enjoys lunch" with one's own money or meal plan.
+const SELLERS = words(
+  "dining (?:hall|setting|location), fundrais(?:e|er|ing event), bazaar, food truck, (?:vendor|food) stall",
+);
 
 export const namesFood = (text) => ANY_FOOD.test(lowerCase(text));
 
@@ -73,18 +82,17 @@ export function offersFreeFood({ title, description = "", labels = [] }) {
   if (!ANY_FOOD.test(text)) return false;
 
   const paidEvent = PAID_EVENT.test(text) || /fundrais|potluck|\bsale\b/i.test(`${title} ${labels}`);
-  // There one "enjoys lunch" on one's own meal plan.
-  const inDiningHall = /\bdining (?:hall|setting|location)/.test(text);
+  const amongSellers = SELLERS.test(text);
   return text
     .replace(NOT_AN_OFFER, "_")
     .split(/(?<![ap]\.m)[.!?]\s|\n/)
-    .some((sentence) => isOffer(sentence, { paidEvent, inDiningHall }));
+    .some((sentence) => isOffer(sentence, { paidEvent, amongSellers }));
 }
 
-function isOffer(sentence, { paidEvent, inDiningHall }) {
+function isOffer(sentence, { paidEvent, amongSellers }) {
   if (!ANY_FOOD.test(sentence) || DENIED.test(sentence)) return false;
   if (SAID_FREE.some((pattern) => pattern.test(sentence))) return !/\bwith (?:\w+ )?purchase/.test(sentence);
-  if (paidEvent || PAID.test(sentence)) return false;
+  if (paidEvent || PAID.test(sentence) || FOR_OTHERS.test(sentence)) return false;
 
   const foodAt = sentence.search(ANY_FOOD);
   const before = sentence.slice(0, foodAt);
@@ -92,5 +100,6 @@ function isOffer(sentence, { paidEvent, inDiningHall }) {
   if (before.endsWith("_ ")) return /\b(?:provided|served)\b/.test(sentence);
   if (PROVIDED.test(sentence)) return !sentence.includes("food truck");
   const brought = BROUGHT_OR_DISCUSSED.test(sentence.slice(0, foodAt + 12).slice(-45)) && !/\bstay for $/.test(before);
-  return !inDiningHall && !brought && (ANY_TREAT.test(sentence) || INVITED.some((pattern) => pattern.test(sentence)));
+  if (amongSellers || brought || ALLOWED.test(sentence)) return false;
+  return ANY_TREAT.test(sentence) || INVITED.some((pattern) => pattern.test(sentence));
 }

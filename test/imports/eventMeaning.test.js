@@ -19,6 +19,8 @@ test("free food is found in ordinary wording", () => {
     "Lunch will be served at noon.",
     "We'll have bagels and coffee.",
     "Dinner is on us.",
+    "A free, shared dinner for all.",
+    "Plan our spring fundraiser. Pizza provided.",
     "Light refreshments to follow.",
     "Come grab a burger before the game.",
     "Free gluten-free cookies for everyone.",
@@ -56,6 +58,14 @@ test("food that is sold, collected, studied or brought along is not free food", 
     "Tickets cost $40. Dinner is included.",
     "The history of pizza in Naples.",
     "Pack meals for families in need.",
+    "Help us in providing meals to neighbors in need.",
+    "Our fundraiser is back. Stop by for a cupcake.",
+    "Enjoy lunch on the lawn. Three food trucks will be there.",
+    "Come pie a professor for fun and prizes.",
+    "Snacks and sealed drinks will be allowed.",
+    "Transportation, lunch and climbing gear are provided.",
+    "Learn the waffle stitch.",
+    "Free coffee in the lobby.",
   ];
   assert.deepEqual(wordings.filter(offers), []);
 });
