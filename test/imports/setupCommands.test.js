@@ -79,12 +79,12 @@ test("an address tells its format", () => {
     "https://owls.example.com/api/v2/Calendar/subscribe?type=ics": "ics athletics",
     "https://owls.example.com/composite?print=ical": "ics athletics",
     "https://events.example.edu/api/2/events": "localist campus",
-    "https://clubs.example.edu/engage/events": "engage campus",
+    "https://clubs.example.edu/engage/events": "engage campus, ics campus",
   };
   for (const [address, kind] of Object.entries(expected)) {
     assert.deepEqual(
       guessEventSource(address).candidates.map(({ format, type }) => `${format} ${type}`),
-      [kind],
+      kind.split(", "),
       address,
     );
   }
@@ -132,6 +132,17 @@ test("init works from options alone, and keeps a known format that is down", asy
   assert.deepEqual(
     readSettings(file).eventSources.map(({ id, type }) => `${id} ${type}`),
     ["calendar campus", "calendar-2 campus", "athletics athletics"],
+  );
+});
+
+test("init takes Engage's calendar where its JSON is closed, and adds no feed twice", async () => {
+  publisher.serve("/engage/api/discovery/event/search", (response) => response.writeHead(403).end());
+  const clubs = publisher.serve("/engage/events.ics", calendar([vevent("a", "Chess", "20900306")]));
+  const { stdout, file } = await init([...CAMPUS_OPTIONS, "--events", `${publisher.url}/engage`, clubs]);
+  assert.match(stdout, /Not added again: this is "Campus calendar"/);
+  assert.deepEqual(
+    readSettings(file).eventSources.map((source) => source.url),
+    [clubs],
   );
 });
 

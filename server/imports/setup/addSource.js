@@ -1,4 +1,5 @@
 import { relative, resolve } from "node:path";
+import { isDeepStrictEqual } from "node:util";
 import { lacksScheme } from "../../settings/eventSources.js";
 import { isWebAddress } from "../addresses.js";
 import { FeedError } from "../FeedError.js";
@@ -23,7 +24,7 @@ export async function addSource(draft, { purpose, address: given, folder }) {
   const { certain, candidates } = purpose === "dining" ? guessHall(address) : guessEventSource(address);
   const typed = candidates.map((entry) => (purpose === "athletics" ? { ...entry, type: purpose } : entry));
   console.log(`Looking at ${address} ...`);
-  const { entry, error } = await firstThatReads(typed, (candidate) => ({
+  const { entry, error } = await firstThatReads({ certain, candidates: typed }, (candidate) => ({
     campus: draft.campus,
     folder: ".",
     [key]: [candidate],
@@ -32,10 +33,15 @@ export async function addSource(draft, { purpose, address: given, folder }) {
   if (error && !certain) throw new FeedError(`Found no feed at ${address}. ${error.message}`);
   if (error) console.log(`  Kept as ${entry.format}, though it cannot be read now. ${error.message}`);
   const url = isWebAddress(entry.url) ? entry.url : relative(folder, resolve(entry.url));
-  draft[key].push(withOwnId({ ...USUAL_NAMES[entry.type ?? purpose], ...entry, url }, draft[key]));
+  const source = { ...USUAL_NAMES[entry.type ?? purpose], ...entry, url };
+  const known = draft[key].find((other) => isDeepStrictEqual(unnamed(other), unnamed(source)));
+  if (known) console.log(`  Not added again: this is "${known.name}".`);
+  else draft[key].push(withOwnId(source, draft[key]));
 }
 
-async function firstThatReads(candidates, settingsWith) {
+const unnamed = ({ id, name, ...feed }) => feed;
+
+async function firstThatReads({ certain, candidates }, settingsWith) {
   let firstError;
   for (const entry of candidates) {
     // Left without a type, a feed can say for itself that it is a schedule of games.
@@ -50,8 +56,8 @@ async function firstThatReads(candidates, settingsWith) {
     } catch (error) {
       if (!(error instanceof FeedError)) throw error;
       firstError ??= error;
-      // A site that is down, or that asks to be left alone, is not asked at other paths.
-      if (error.unreachable || [403, 429].includes(error.status)) break;
+      // A site that is down, or that asks to be left alone, is not asked at guessed paths.
+      if (error.unreachable || error.status === 429 || (error.status === 403 && !certain)) break;
     }
   }
   return { entry: candidates[0], error: firstError };

@@ -22,7 +22,7 @@ const calendarAt = (url) => ({ type: ATHLETICS_ADDRESS.test(url) ? "athletics" :
  * format. Otherwise it is taken for a calendar's web site.
  */
 export function guessEventSource(address) {
-  const sure = (source) => ({ certain: true, candidates: [source] });
+  const sure = (...candidates) => ({ certain: true, candidates });
   if (!isWebAddress(address)) return { certain: false, candidates: [calendarAt(address)] };
 
   const { origin, host, pathname, search, searchParams } = toUrl(address);
@@ -33,9 +33,10 @@ export function guessEventSource(address) {
   }
   const [localist, engage] = ["localist", "engage"].map((format) => ({ type: "campus", format, url: address }));
   if (pathname.includes("/api/2/")) return sure(localist);
-  if (/\/api\/discovery\/|^\/engage(\/events)?\/?$/.test(pathname)) return sure(engage);
+  if (pathname.includes("/api/discovery/")) return sure(engage);
 
   const engageCalendar = `${origin}${pathname.replace(/(\/events)?\/?$/, "")}/events.ics`;
+  if (/^\/engage(\/events)?\/?$/.test(pathname)) return sure(engage, calendarAt(engageCalendar));
   const calendars = [address, engageCalendar, ...USUAL_PATHS.map((path) => origin + path)].map(calendarAt);
   return { certain: false, candidates: [...calendars, localist, engage] };
 }
