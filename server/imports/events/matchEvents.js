@@ -15,7 +15,7 @@ const alone = (items, keyOf) => groupsOf(items, keyOf).flatMap((group) => (group
 /**
  * Finds the stored row of each fetched event, so that its id and its saves carry over.
  * Gives `{pairs, missing}`: a Map from event to row, and the rows that the feed no longer has.
- * `pageUrl` is the link of events that have none, and `mayBeGone(row)` whether the feed would show that it has the row.
+ * `pageUrl` is the link of events that have none, and `mayBeGone(row)` tells whether a row's absence means anything.
  */
 export function matchEvents(events, rows, { now, timeZone, pageUrl, mayBeGone }) {
   const pairs = new Map();
@@ -40,7 +40,9 @@ export function matchEvents(events, rows, { now, timeZone, pageUrl, mayBeGone })
       for (const [index, row] of found.slice(0, group.length).entries()) pair(group[index], row);
     }
   }
-  const dayOf = ({ start }) => campusDate(start, timeZone);
+  // Telling a campus date is slow, and several passes need it.
+  const days = new Map();
+  const dayOf = ({ start }) => days.get(start) ?? days.set(start, campusDate(start, timeZone)).get(start);
 
   pairBy((it) => [it.externalId, it.occurrence]);
   // The same time under another id.
