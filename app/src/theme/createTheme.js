@@ -7,6 +7,7 @@ const LAPTOP_FROM = 1100;
 const WIDEST_CONTENT = 960;
 const SMALLEST_TARGET = 44;
 const LARGE_TEXT_FROM = 1.4;
+const LARGEST_ICON = 1.4;
 // Below 0.9, captions on a 320 pt phone become too small to read.
 const SCALE_LIMITS = { least: 0.9, most: 1.35 };
 
@@ -36,6 +37,7 @@ export function createTheme({ dark, width, shortSide, fontScale }) {
     sideways: wide && shortSide < TABLET_FROM,
     fontScale,
     largeText,
+    iconScale: Math.min(Math.max(fontScale, 1), LARGEST_ICON),
     columns: wide && !largeText ? 2 : 1,
     contentWidth,
     gutter,

@@ -1,6 +1,9 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 
+/** Text in bars, buttons and fields grows with the reader's setting up to this. Text for reading has no limit. */
+export const LARGEST_CONTROL_TEXT = 2;
+
 export const ThemeContext = createContext(null);
 
 export const useTheme = () => useContext(ThemeContext);

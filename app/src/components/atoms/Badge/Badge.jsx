@@ -3,12 +3,12 @@ import Text from "../Text/Text";
 import useStyles from "./styles";
 
 /** A count of things that wait. It draws nothing for none. */
-export default function Badge({ count, style }) {
+export default function Badge({ count, largestText, style }) {
   const styles = useStyles();
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text maxFontSizeMultiplier={1.3} style={styles.count}>
+      <Text maxFontSizeMultiplier={largestText} style={styles.count}>
         {count > 99 ? "99+" : count}
       </Text>
     </View>

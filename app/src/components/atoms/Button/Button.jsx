@@ -1,12 +1,14 @@
 import { View } from "react-native";
-import { Button as PaperButton } from "react-native-paper";
-import { useTheme } from "../../../theme";
+import { TouchableRipple } from "react-native-paper";
+import { LARGEST_CONTROL_TEXT, useTheme } from "../../../theme";
 import Gradient from "../Gradient/Gradient";
 import Icon from "../Icon/Icon";
 import Spinner from "../Spinner/Spinner";
+import Text from "../Text/Text";
 import useStyles from "./styles";
 
 const LABEL_COLORS = { primary: "onBrand", danger: "onBrand", secondary: "action", text: "action" };
+const RIPPLE_ALPHA = "1f";
 
 /**
  * @param {string} label
@@ -30,29 +32,35 @@ export default function Button({
 }) {
   const styles = useStyles();
   const tint = useTheme().colors[color ?? LABEL_COLORS[variant]];
-  const drawIcon = () =>
-    loading ? <Spinner aria-hidden color={tint} /> : <Icon name={icon} size={large ? 24 : 19} color={tint} />;
 
+  // Paper's Button keeps its label to one line and would cut large text, so this draws on the ripple under it.
   return (
     <View style={[styles.frame, styles[variant], { borderColor: tint }, disabled && styles.disabled, style]}>
       {variant === "primary" && <Gradient style={styles.fill} />}
-      <PaperButton
-        mode="contained"
-        compact={variant === "text"}
+      <TouchableRipple
+        borderless
+        accessibilityRole="button"
         accessibilityLabel={label}
-        // Paper keeps a label to one line, so past this size the longer ones would be cut.
-        maxFontSizeMultiplier={1.6}
-        icon={icon || loading ? drawIcon : undefined}
         disabled={disabled || loading}
-        textColor={tint}
+        rippleColor={`${tint}${RIPPLE_ALPHA}`}
         onPress={() => onPress()}
         style={styles.button}
-        contentStyle={[styles.content, variant === "text" && styles.textContent, large && styles.largeContent]}
-        labelStyle={[styles.label, large && styles.largeLabel, { color: tint }]}
         {...props}
       >
-        {label}
-      </PaperButton>
+        <View style={[styles.content, variant === "text" && styles.textContent, large && styles.largeContent]}>
+          {loading && <Spinner aria-hidden color={tint} />}
+          {icon && !loading && <Icon grows name={icon} size={large ? 24 : 19} color={tint} />}
+          <Text
+            centered
+            color={tint}
+            selectable={false}
+            maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
+            style={[styles.label, large && styles.largeLabel]}
+          >
+            {label}
+          </Text>
+        </View>
+      </TouchableRipple>
     </View>
   );
 }

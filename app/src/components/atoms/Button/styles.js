@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ colors, scale, target }) => ({
+export default defineStyles(({ colors, largeText, scale, target }) => ({
   frame: {
     minHeight: target + 2,
     borderRadius: scale(12),
@@ -12,10 +12,18 @@ export default defineStyles(({ colors, scale, target }) => ({
   danger: { backgroundColor: colors.emergency },
   disabled: { opacity: 0.45 },
   fill: { position: "absolute", inset: 0 },
-  button: { borderRadius: scale(12), backgroundColor: "transparent" },
-  content: { minHeight: target },
-  textContent: { paddingHorizontal: scale(4) },
+  button: { borderRadius: scale(12) },
+  content: {
+    minHeight: target,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: scale(8),
+    paddingVertical: scale(6),
+    paddingHorizontal: scale(largeText ? 10 : 20),
+  },
+  textContent: { paddingHorizontal: scale(10) },
   largeContent: { minHeight: scale(64) },
-  label: { fontSize: scale(15), lineHeight: scale(20), fontWeight: "700", letterSpacing: 0 },
+  label: { flexShrink: 1, fontSize: scale(15), lineHeight: scale(20), fontWeight: "700" },
   largeLabel: { fontSize: scale(21), lineHeight: scale(28) },
 }));

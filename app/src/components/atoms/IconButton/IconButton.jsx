@@ -4,6 +4,8 @@ import Touchable from "../Touchable/Touchable";
 import useStyles from "./styles";
 
 const ICON_COLORS = { plain: "action", tinted: "action", header: "onBrand", filled: "onBrand" };
+// Any larger, the count would hide the icon.
+const LARGEST_BADGE = 1.5;
 
 /**
  * @param {string} icon - An Ionicon
@@ -15,8 +17,8 @@ export default function IconButton({ icon, variant = "plain", color, size = 22, 
   const styles = useStyles();
   return (
     <Touchable style={[styles.button, styles[variant], style]} {...props}>
-      <Icon name={icon} size={size} color={color ?? ICON_COLORS[variant]} />
-      <Badge count={badge} style={styles.badge} />
+      <Icon grows name={icon} size={size} color={color ?? ICON_COLORS[variant]} />
+      <Badge count={badge} largestText={LARGEST_BADGE} style={styles.badge} />
     </Touchable>
   );
 }

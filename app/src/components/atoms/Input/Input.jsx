@@ -1,6 +1,7 @@
 import { useContext, useId } from "react";
 import { View } from "react-native";
 import { TextInput } from "react-native-paper";
+import { LARGEST_CONTROL_TEXT, useTheme } from "../../../theme";
 import FieldError from "../FieldError/FieldError";
 import Text from "../Text/Text";
 import { InputControl } from "./InputControl";
@@ -11,9 +12,11 @@ import useStyles from "./styles";
  * @param {string} label - Shown above it, and read out
  * @param {string} error - Shown below it, in place of `hint`
  * @param {number} limit - Shows a count of characters as it nears. Pasted text is never cut short
+ * @param {string} placeholder - An example. It is left out where large text would cut it
  */
-export default function Input({ label, hint, error, limit, value, style, ...props }) {
+export default function Input({ label, hint, error, limit, placeholder, value, style, ...props }) {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const Control = useContext(InputControl);
   const noteId = useId();
   const length = value?.length ?? 0;
@@ -31,12 +34,13 @@ export default function Input({ label, hint, error, limit, value, style, ...prop
       </View>
       <TextInput
         mode="outlined"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
         accessibilityHint={error ?? hint}
         error={Boolean(error)}
+        placeholder={largeText && !props.multiline ? undefined : placeholder}
         value={value ?? ""}
         style={styles.input}
         contentStyle={props.multiline && styles.multiline}

@@ -10,7 +10,7 @@ export default function Pill({ label, tone = "brand", icon, style }) {
   const { background, text } = useTheme().colors.tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: background }, style]}>
-      {icon && <Icon name={icon} size={12} color={text} />}
+      {icon && <Icon grows name={icon} size={12} color={text} />}
       <Text color={text} style={styles.label}>
         {label}
       </Text>

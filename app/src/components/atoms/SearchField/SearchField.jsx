@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
-import { useTheme } from "../../../theme";
+import { LARGEST_CONTROL_TEXT, useTheme } from "../../../theme";
 import Icon from "../Icon/Icon";
 import IconButton from "../IconButton/IconButton";
 import useStyles from "./styles";
@@ -8,16 +8,17 @@ import useStyles from "./styles";
 /** @param {string} label - Its name for screen readers, and its placeholder unless one is given */
 export default function SearchField({ label, placeholder = label, value, onChangeText, style, ...props }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const [focused, setFocused] = useState(false);
 
   return (
     <View style={[styles.field, focused && styles.focused, style]}>
-      <Icon name="search-outline" size={19} color="secondary" />
+      <Icon grows name="search-outline" size={19} color="secondary" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={largeText ? "Search" : placeholder}
+        maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChangeText}

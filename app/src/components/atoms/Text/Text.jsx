@@ -5,10 +5,14 @@ import useStyles from "./styles";
 /**
  * @param {"display"|"title"|"heading"|"strong"|"body"|"caption"|"label"} variant
  * @param {string} color - A color role such as "secondary", "price" or "danger", or a color from the theme
+ * @param {number} numberOfLines - At the usual text size. Larger text gets more lines, so that as many words show
  */
-export default function Text({ variant = "body", color, centered, style, ...props }) {
+export default function Text({ variant = "body", color, centered, numberOfLines, style, ...props }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const tint = color && { color: colors[color] ?? color };
-  return <NativeText style={[styles[variant], tint, centered && styles.centered, style]} {...props} />;
+  const lines = numberOfLines && Math.ceil(numberOfLines * fontScale);
+  return (
+    <NativeText numberOfLines={lines} style={[styles[variant], tint, centered && styles.centered, style]} {...props} />
+  );
 }

@@ -23,9 +23,9 @@ export default function Banner({ tone = "info", icon, title, message, action, on
   const announced = tone === "danger" && { role: "alert", "aria-live": "polite" };
 
   return (
-    <View {...announced} style={[styles.banner, { backgroundColor: background }, style]}>
-      <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} size={18} color={text} />
-      <View style={styles.words}>
+    <View {...announced} style={[styles.banner, action && styles.withAction, { backgroundColor: background }, style]}>
+      <Icon grows name={icon ?? ICONS[tone] ?? "information-circle-outline"} size={18} color={text} />
+      <View style={[styles.words, action && styles.beforeAction]}>
         {title ? (
           <Text variant="strong" color={text}>
             {title}

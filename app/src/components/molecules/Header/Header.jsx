@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LARGEST_CONTROL_TEXT, useTheme } from "../../../theme";
 import Gradient from "../../atoms/Gradient/Gradient";
 import Text from "../../atoms/Text/Text";
 import useStyles from "./styles";
@@ -8,6 +9,8 @@ import useStyles from "./styles";
 export default function Header({ title, left, right }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Text adds lines as it grows, and a long name must not take more than two.
+  const lines = useTheme().fontScale > 1 ? 1 : 2;
   return (
     <Gradient style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
       <View style={styles.row}>
@@ -17,13 +20,13 @@ export default function Header({ title, left, right }) {
           aria-level={1}
           variant="title"
           color="onBrand"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          numberOfLines={lines}
+          maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
           style={styles.title}
         >
           {title}
         </Text>
-        <View style={styles.side}>{right}</View>
+        <View style={[styles.side, !right && styles.emptySide]}>{right}</View>
       </View>
     </Gradient>
   );

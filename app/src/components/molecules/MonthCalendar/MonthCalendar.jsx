@@ -2,6 +2,7 @@ import { createContext, useContext, useMemo, useState } from "react";
 import { Platform, View } from "react-native";
 import { Calendar } from "react-native-calendars";
 import { addDays, formatDate } from "../../../../../domain/time";
+import { LARGEST_CONTROL_TEXT } from "../../../theme";
 import Gradient from "../../atoms/Gradient/Gradient";
 import IconButton from "../../atoms/IconButton/IconButton";
 import Text from "../../atoms/Text/Text";
@@ -34,7 +35,7 @@ function Day({ date: { dateString: date, day }, marking }) {
         <Text
           variant={selected || date === today ? "strong" : "body"}
           color={selected ? "onBrand" : "text"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
         >
           {day}
         </Text>
@@ -96,7 +97,13 @@ export default function MonthCalendar({ today, value, onChange, markedIn }) {
       </Gradient>
       <View aria-hidden style={styles.weekdays}>
         {[..."SMTWTFS"].map((letter, index) => (
-          <Text key={index} variant="caption" centered maxFontSizeMultiplier={1.3} style={styles.share}>
+          <Text
+            key={index}
+            variant="caption"
+            centered
+            maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
+            style={styles.share}
+          >
             {letter}
           </Text>
         ))}

@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ card, colors, scale }) => ({
+export default defineStyles(({ card, colors, iconScale, scale }) => ({
   card: { ...card, overflow: "hidden", paddingBottom: scale(4) },
   band: { flexDirection: "row", alignItems: "center" },
   share: { flex: 1 },
@@ -9,8 +9,8 @@ export default defineStyles(({ card, colors, scale }) => ({
   // Seven days of 44 pt do not fit a 320 pt phone.
   day: { minWidth: 0, alignSelf: "stretch", alignItems: "center", justifyContent: "center", gap: scale(2) },
   circle: {
-    width: scale(32),
-    height: scale(32),
+    width: scale(32 * iconScale),
+    minHeight: scale(32 * iconScale),
     borderRadius: scale(16),
     overflow: "hidden",
     alignItems: "center",

@@ -61,8 +61,8 @@ export default function PhotoField({ label = "Photos", max = 1, value, onChange,
         {photos.length < max && (
           <View style={place}>
             <Touchable onPress={add} style={[styles.add, photos.length > 0 ? styles.square : styles.firstAdd]}>
-              <Icon name={photos.length > 0 ? "add" : "images-outline"} size={26} />
-              <Text variant="strong" color="action" centered maxFontSizeMultiplier={1.4}>
+              <Icon grows name={photos.length > 0 ? "add" : "images-outline"} size={26} />
+              <Text variant="strong" color="action" centered>
                 {several ? "Add photos" : "Add photo"}
               </Text>
             </Touchable>

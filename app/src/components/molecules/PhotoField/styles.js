@@ -1,13 +1,14 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ colors, scale, wide }) => {
+export default defineStyles(({ colors, largeText, scale, wide }) => {
   const inset = scale(4);
   const radius = scale(10);
+  const phoneCell = largeText ? "50%" : "33.33%";
   return {
     field: { gap: scale(8) },
     heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
     grid: { flexDirection: "row", flexWrap: "wrap", margin: -inset },
-    cell: { width: wide ? "25%" : "33.33%", padding: inset },
+    cell: { width: wide ? "25%" : phoneCell, padding: inset },
     whole: { width: "100%", padding: inset },
     square: { width: "100%", aspectRatio: 1 },
     landscape: { width: wide ? "50%" : "100%", aspectRatio: 16 / 9 },

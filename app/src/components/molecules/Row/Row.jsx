@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useTheme } from "../../../theme";
 import Icon from "../../atoms/Icon/Icon";
 import IconTile from "../../atoms/IconTile/IconTile";
 import Text from "../../atoms/Text/Text";
@@ -7,7 +8,7 @@ import useStyles from "./styles";
 
 /**
  * A row of a Group. Children go under the title and subtitle.
- * @param {string} icon - Drawn on a tinted tile; `leading` takes anything else
+ * @param {string} icon - Drawn on a tinted tile; `leading` takes anything else. Large text takes the room of both
  * @param {string|number} value - A bold figure on the right; `trailing` takes anything else
  * @param {string|null} endIcon - A chevron by default, when the row can be pressed
  * @param {boolean} destructive
@@ -28,9 +29,11 @@ export default function Row({
 }) {
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
+  const { largeText } = useTheme();
+  const picture = icon ? <IconTile icon={icon} tone={destructive ? "danger" : "info"} /> : leading;
   return (
     <Frame onPress={onPress} style={[styles.row, style]} {...props}>
-      {icon ? <IconTile icon={icon} tone={destructive ? "danger" : "info"} /> : leading}
+      {!largeText && picture}
       <View style={styles.words}>
         <Text variant="strong" color={destructive ? "danger" : "text"}>
           {title}
@@ -40,7 +43,7 @@ export default function Row({
       </View>
       {value !== undefined && <Text variant="heading">{value}</Text>}
       {trailing ? <View>{trailing}</View> : null}
-      {endIcon ? <Icon name={endIcon} size={19} color="secondary" /> : null}
+      {endIcon ? <Icon grows name={endIcon} size={19} color="secondary" /> : null}
     </Frame>
   );
 }

@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ colors, dark, gutter, scale }) => ({
+export default defineStyles(({ colors, dark, gutter, largeText, scale }) => ({
   layer: {
     position: "absolute",
     top: 0,
@@ -11,9 +11,7 @@ export default defineStyles(({ colors, dark, gutter, scale }) => ({
     pointerEvents: "box-none",
   },
   toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: gutter,
+    ...(!largeText && { flexDirection: "row", alignItems: "center", gap: gutter }),
     maxWidth: "100%",
     marginBottom: scale(136),
     paddingHorizontal: scale(16),

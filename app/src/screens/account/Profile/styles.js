@@ -1,9 +1,9 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ gap, scale, wide }) => ({
-  columns: { flexDirection: wide ? "row" : "column", gap },
-  column: { gap, ...(wide && { flex: 1 }) },
-  identity: { flexDirection: "row", alignItems: "center", gap: scale(14) },
-  words: { flex: 1, gap: scale(2) },
+export default defineStyles(({ columns, gap, largeText, scale }) => ({
+  columns: { flexDirection: columns > 1 ? "row" : "column", gap },
+  column: { gap, ...(columns > 1 && { flex: 1 }) },
+  identity: { ...(!largeText && { flexDirection: "row", alignItems: "center" }), gap: scale(14) },
+  words: { flexShrink: 1, gap: scale(2) },
   role: { alignSelf: "flex-start", marginTop: scale(2) },
 }));

@@ -9,6 +9,8 @@ import useStyles from "./styles";
 
 // Under this height, as with the keyboard open, the logo gives its room to the field and its button.
 const ROOMY_FROM = 600;
+// The name is part of the logo, and has to fit beside Close.
+const LARGEST_LOGO = 1.3;
 
 export default function Backdrop({ onClose, children }) {
   const styles = useStyles();
@@ -30,7 +32,7 @@ export default function Backdrop({ onClose, children }) {
             <View style={styles.column}>
               <View style={[styles.brand, roomy && styles.roomyBrand]}>
                 {roomy && <Image source={mark} accessibilityLabel="" contentFit="contain" style={styles.mark} />}
-                <Text variant="display" color="onBrand" maxFontSizeMultiplier={1.3} style={styles.name}>
+                <Text variant="display" color="onBrand" maxFontSizeMultiplier={LARGEST_LOGO} style={styles.name}>
                   Belltower
                 </Text>
                 {roomy && <Text color="onBrand" centered>{`Made by students at ${campusName}`}</Text>}

@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { thumbnailPath } from "../../../../../domain/photos";
 import { AccentCard, IconText, Picture, Pill, Text } from "../../../components";
-import { useTheme } from "../../../theme";
 import { navigate } from "../../../utils/navigation";
 import EventPills from "./EventPills";
 import SaveButton from "./SaveButton";
@@ -23,12 +22,10 @@ export function EventThumbnail({ event, style }) {
  */
 function EventCard({ event, when, live, laterDates }) {
   const styles = useStyles();
-  // Large text needs the picture's width.
-  const { largeText } = useTheme();
   return (
     <AccentCard
       testID="event-card"
-      leading={!largeText && <EventThumbnail event={event} />}
+      leading={<EventThumbnail event={event} />}
       trailing={<SaveButton event={event} style={styles.save} />}
       onPress={() => openEvent(event)}
       style={styles.card}

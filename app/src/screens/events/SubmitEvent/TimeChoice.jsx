@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { SegmentedTabs, Text, Touchable } from "../../../components";
+import { LARGEST_CONTROL_TEXT } from "../../../theme";
 import useStyles from "./styles";
 
 const twoDigits = (number) => String(number).padStart(2, "0");
@@ -28,7 +29,11 @@ function Keys({ title, choices, chosen, onChoose }) {
             onPress={() => onChoose(value)}
             style={[styles.key, value === chosen && styles.chosenKey]}
           >
-            <Text variant="strong" color={value === chosen ? "onBrand" : "text"} maxFontSizeMultiplier={1.6}>
+            <Text
+              variant="strong"
+              color={value === chosen ? "onBrand" : "text"}
+              maxFontSizeMultiplier={LARGEST_CONTROL_TEXT}
+            >
               {label}
             </Text>
           </Touchable>

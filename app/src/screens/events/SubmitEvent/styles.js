@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ card, colors, fontScale, scale }) => ({
+export default defineStyles(({ card, colors, fontScale, largeText, scale }) => ({
   field: { gap: scale(6) },
   openers: { flexDirection: "row", flexWrap: "wrap", gap: scale(8) },
   opener: {
@@ -15,6 +15,12 @@ export default defineStyles(({ card, colors, fontScale, scale }) => ({
   },
   faulty: { borderColor: colors.danger },
   keys: { ...card, flexDirection: "row", flexWrap: "wrap", padding: scale(4) },
-  key: { flexGrow: 1, flexBasis: "16%", alignItems: "center", justifyContent: "center", borderRadius: scale(10) },
+  key: {
+    flexGrow: 1,
+    flexBasis: largeText ? "25%" : "16%",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: scale(10),
+  },
   chosenKey: { backgroundColor: colors.brandGradient[0] },
 }));

@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ card, colors, gap, gutter, scale, target, wide }) => {
+export default defineStyles(({ card, colors, gap, gutter, largeText, scale, target, wide }) => {
   const arrow = { position: "absolute", top: "50%", marginTop: -target / 2, backgroundColor: colors.backdrop };
   return {
     sideBySide: { flexDirection: "row", alignItems: "flex-start", gap: gutter },
@@ -20,7 +20,7 @@ export default defineStyles(({ card, colors, gap, gutter, scale, target, wide })
     close: { position: "absolute", right: 0, margin: gutter },
 
     headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: gutter },
-    title: { flexGrow: 1, flexShrink: 1, flexBasis: "60%", minWidth: 0 },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: largeText ? "100%" : "60%", minWidth: 0 },
     pills: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: scale(6) },
     facts: { gap: scale(6), paddingTop: gap, borderTopWidth: 1, borderTopColor: colors.divider },
     advice: { paddingHorizontal: scale(6), paddingTop: scale(4) },

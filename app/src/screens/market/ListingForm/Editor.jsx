@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { newListingSchema } from "../../../../../domain/schemas/market";
 import { Banner, Button, ButtonRow, FieldError, Screen, Text } from "../../../components";
+import { useTheme } from "../../../theme";
 import { useSchemaForm } from "../../../utils/forms/useSchemaForm";
 import Fields from "./Fields";
 import { toListing } from "./values";
@@ -42,6 +43,19 @@ export default function Editor({ title, values, buttons, onChange, children }) {
     if (["photoKeys", "category"].some((name) => form.getFieldState(name).invalid)) page.current?.scrollTo({ y: 0 });
   }
 
+  const actions = buttons.map(({ label, onSubmit, ...button }) => (
+    <Button
+      key={label}
+      label={label}
+      disabled={Boolean(waitingFor) || (form.submitting && label !== pressedLabel)}
+      loading={form.submitting && label === pressedLabel}
+      onPress={() => submit(label, onSubmit)}
+      {...button}
+    />
+  ));
+  // Stacked above the keyboard, large buttons would leave no room for a field, so only the main one stays there.
+  const footerFrom = useTheme().largeText ? actions.length - 1 : 0;
+
   const footer = (
     <>
       <Banner tone="danger" message={form.formError} />
@@ -51,18 +65,7 @@ export default function Editor({ title, values, buttons, onChange, children }) {
           {waitingFor}
         </Text>
       )}
-      <ButtonRow>
-        {buttons.map(({ label, onSubmit, ...button }) => (
-          <Button
-            key={label}
-            label={label}
-            disabled={Boolean(waitingFor) || (form.submitting && label !== pressedLabel)}
-            loading={form.submitting && label === pressedLabel}
-            onPress={() => submit(label, onSubmit)}
-            {...button}
-          />
-        ))}
-      </ButtonRow>
+      <ButtonRow>{actions.slice(footerFrom)}</ButtonRow>
     </>
   );
 
@@ -70,6 +73,7 @@ export default function Editor({ title, values, buttons, onChange, children }) {
     <Screen title={title} scrollerRef={page} footer={footer}>
       {children}
       <Fields form={form} onUploading={followPhotos} />
+      {actions.slice(0, footerFrom)}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ function Shortcut({ icon, label, count, onPress }) {
   const styles = useStyles();
   return (
     <Touchable label={count ? `${label}, ${count} new` : label} onPress={onPress} style={styles.shortcut}>
-      <Icon name={icon} size={17} />
+      <Icon grows name={icon} size={17} />
       <Text variant="strong" color="action">
         {label}
       </Text>
