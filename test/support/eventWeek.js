@@ -14,9 +14,9 @@ export const button = (scope, name) => scope.getByRole("button", { name, exact: 
 
 /** Gives `open(t, path, { as, now })`, which opens the app at 1 PM on that Wednesday. */
 export const opener =
-  (browser, server) =>
+  (browser, server, phone) =>
   async (t, path, { as: account, now = at(0, "13:00") } = {}) => {
-    const page = await openPhone(t, browser, server);
+    const page = await openPhone(t, browser, server, phone);
     await page.clock.install({ time: now });
     if (account) await signInAs(page, account);
     await page.goto(path);

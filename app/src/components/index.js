@@ -28,6 +28,7 @@ export { default as FormField } from "./molecules/FormField/FormField";
 export { default as Group } from "./molecules/Group/Group";
 export { default as Header } from "./molecules/Header/Header";
 export { default as List } from "./molecules/List/List";
+export { default as ListFilters } from "./molecules/ListFilters/ListFilters";
 export { default as LoadState } from "./molecules/LoadState/LoadState";
 export { default as OfflineBar } from "./molecules/OfflineBar/OfflineBar";
 export { default as PullToRefresh } from "./molecules/PullToRefresh/PullToRefresh";

@@ -4,6 +4,8 @@ const DESIGN_WIDTH = 390;
 const TABLET_FROM = 600;
 // A laptop, or a tablet on its side, is short of height: enlarged bars and buttons would leave little between them.
 const LAPTOP_FROM = 1100;
+// Told by width alone, since in a browser the keyboard changes the height.
+const SIDEWAYS_FROM = 1.4;
 const WIDEST_CONTENT = 960;
 const SMALLEST_TARGET = 44;
 const LARGE_TEXT_FROM = 1.4;
@@ -24,6 +26,7 @@ export function createTheme({ dark, width, shortSide, fontScale }) {
   const factor = Math.min(Math.max(ratio, SCALE_LIMITS.least), SCALE_LIMITS.most);
   const scale = (size) => Math.round(size * factor);
   const wide = width >= TABLET_FROM;
+  const sideways = shortSide < TABLET_FROM && width >= shortSide * SIDEWAYS_FROM;
   const largeText = fontScale >= LARGE_TEXT_FROM;
   const contentWidth = wide ? Math.min(Math.round(width * 0.92), WIDEST_CONTENT) : width;
   const gutter = scale(14);
@@ -34,7 +37,10 @@ export function createTheme({ dark, width, shortSide, fontScale }) {
     colors,
     scale,
     wide,
-    sideways: wide && shortSide < TABLET_FROM,
+    shortSide,
+    sideways,
+    // Fixed bars would leave little of a list in view.
+    cramped: sideways || largeText,
     fontScale,
     largeText,
     iconScale: Math.min(Math.max(fontScale, 1), LARGEST_ICON),

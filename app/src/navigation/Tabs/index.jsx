@@ -32,7 +32,8 @@ const sceneLayout = ({ children }) => <Scene>{children}</Scene>;
 
 export default function Tabs() {
   const styles = useStyles();
-  const { colors, contentWidth, scale } = useTheme();
+  const { colors, contentWidth, scale, sideways, target, wide } = useTheme();
+  const low = sideways && wide;
   const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const [lazy, setLazy] = useState(true);
@@ -46,12 +47,15 @@ export default function Tabs() {
     lazy,
     headerShown: false,
     tabBarInactiveTintColor: colors.secondary,
-    tabBarLabelPosition: "below-icon",
+    tabBarLabelPosition: low ? "beside-icon" : "below-icon",
     // Five labels cannot grow and still fit; iOS shows a large one on a long press.
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.label,
     tabBarIconStyle: styles.icon,
-    tabBarStyle: { height: scale(58) + bottom, paddingHorizontal: (width - contentWidth) / 2 },
+    tabBarStyle: {
+      height: (low ? target + 1 : scale(58)) + bottom,
+      paddingHorizontal: (width - contentWidth) / 2,
+    },
   };
 
   return (

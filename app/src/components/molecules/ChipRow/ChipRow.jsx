@@ -7,8 +7,9 @@ import useStyles from "./styles";
  * @param {string} label - Names the group for screen readers
  * @param {boolean} wrap - Several lines instead, for forms and sheets. Wide screens wrap too, for want of a swipe, but
  *   a phone on its side lacks the height
+ * @param {boolean} inset - Scrolls within its own box, for a line that it shares
  */
-export default function ChipRow({ label, wrap, style, children }) {
+export default function ChipRow({ label, wrap, inset, style, children }) {
   const styles = useStyles();
   const { wide, sideways } = useTheme();
   const group = { role: "group", "aria-label": label };
@@ -24,8 +25,8 @@ export default function ChipRow({ label, wrap, style, children }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, style]}
-      contentContainerStyle={styles.line}
+      style={[styles.scroller, !inset && styles.toEdges, style]}
+      contentContainerStyle={[styles.line, !inset && styles.gutters]}
     >
       {children}
     </ScrollView>

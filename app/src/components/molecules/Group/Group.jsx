@@ -12,7 +12,7 @@ export default function Group({ title, icon, note, style, children, ...props }) 
     <View style={[styles.card, style]} {...props}>
       {title ? (
         <Gradient style={styles.band}>
-          {icon && <Icon name={icon} size={16} color="onBrand" />}
+          {icon && <Icon grows name={icon} size={16} color="onBrand" />}
           <Text role="heading" aria-level={2} variant="label" color="onBrand" style={styles.title}>
             {title}
           </Text>

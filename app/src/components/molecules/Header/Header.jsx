@@ -5,8 +5,8 @@ import Gradient from "../../atoms/Gradient/Gradient";
 import Text from "../../atoms/Text/Text";
 import useStyles from "./styles";
 
-/** `left` and `right` take IconButtons of the "header" variant. */
-export default function Header({ title, left, right }) {
+/** `left` and `right` take IconButtons of the "header" variant, and `action` a Button. */
+export default function Header({ title, left, right, action }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // Text adds lines as it grows, and a long name must not take more than two.
@@ -26,7 +26,10 @@ export default function Header({ title, left, right }) {
         >
           {title}
         </Text>
-        <View style={[styles.side, !right && styles.emptySide]}>{right}</View>
+        <View style={[styles.side, styles.end, !right && styles.emptySide]}>
+          {action ? <View style={styles.action}>{action}</View> : null}
+          {right}
+        </View>
       </View>
     </Gradient>
   );

@@ -23,7 +23,7 @@ export default function SegmentedTabs({ label, options, value, onChange, style }
           >
             <View style={[styles.face, selected && styles.selected]}>
               {option.icon ? (
-                <Icon name={option.icon} color={color} />
+                <Icon grows name={option.icon} color={color} />
               ) : (
                 <Text centered variant="strong" color={color}>
                   {option.label}

@@ -1,6 +1,6 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ colors, dark, gutter, largeText, scale }) => ({
+export default defineStyles(({ colors, dark, gutter, largeText, scale, sideways }) => ({
   layer: {
     position: "absolute",
     top: 0,
@@ -13,7 +13,7 @@ export default defineStyles(({ colors, dark, gutter, largeText, scale }) => ({
   toast: {
     ...(!largeText && { flexDirection: "row", alignItems: "center", gap: gutter }),
     maxWidth: "100%",
-    marginBottom: scale(136),
+    marginBottom: scale(sideways ? 68 : 136),
     paddingHorizontal: scale(16),
     borderRadius: scale(12),
     backgroundColor: dark ? colors.outline : colors.tones.solid.background,

@@ -1,11 +1,9 @@
 import { memo } from "react";
-import { View } from "react-native";
 import { EVENT_CATEGORIES, EVENT_CATEGORY_LABELS } from "../../../../../domain/categories";
 import { QUICK_PICKS } from "../../../../../domain/events";
 import { SEARCH_MAX_LENGTH } from "../../../../../domain/search";
-import { Chip, ChipRow, SearchField, SegmentedTabs } from "../../../components";
+import { Chip, ListFilters, SearchField, SegmentedTabs } from "../../../components";
 import { setQuery, toggleCategory, togglePick, useFilters } from "../state/filters";
-import useStyles from "./styles";
 
 const VIEWS = [
   { value: "list", label: "List", icon: "list-outline" },
@@ -14,17 +12,9 @@ const VIEWS = [
 const PICK_ICONS = { tonight: "moon-outline", weekend: "sunny-outline" };
 
 // Each control reads only its own part of the filters, so that a keystroke redraws no chip.
-function Search({ style }) {
+function Search() {
   const query = useFilters((filters) => filters.query);
-  return (
-    <SearchField
-      label="Search events"
-      value={query}
-      onChangeText={setQuery}
-      maxLength={SEARCH_MAX_LENGTH}
-      style={style}
-    />
-  );
+  return <SearchField label="Search events" value={query} onChangeText={setQuery} maxLength={SEARCH_MAX_LENGTH} />;
 }
 
 function PickChip({ pick }) {
@@ -49,19 +39,16 @@ export const QuickPicks = memo(function QuickPicks() {
 });
 
 function FilterBar({ view, onViewChange }) {
-  const styles = useStyles();
   return (
-    <>
-      <View style={styles.searchRow}>
-        <Search style={styles.search} />
-        <SegmentedTabs label="View" options={VIEWS} value={view} onChange={onViewChange} />
-      </View>
-      <ChipRow label="Categories">
-        {EVENT_CATEGORIES.map((category) => (
-          <CategoryChip key={category} category={category} />
-        ))}
-      </ChipRow>
-    </>
+    <ListFilters
+      label="Categories"
+      search={<Search />}
+      control={<SegmentedTabs label="View" options={VIEWS} value={view} onChange={onViewChange} />}
+    >
+      {EVENT_CATEGORIES.map((category) => (
+        <CategoryChip key={category} category={category} />
+      ))}
+    </ListFilters>
   );
 }
 

@@ -37,7 +37,11 @@ function NothingListed({ filtered, oneDay }) {
   return oneDay ? (
     <EmptyState icon="calendar-clear-outline" title="Nothing on this day" message="Days with a dot have events." />
   ) : (
-    <EmptyState icon="calendar-outline" title="No upcoming events" message="Know of one? Submit it below." />
+    <EmptyState
+      icon="calendar-outline"
+      title="No upcoming events"
+      message="Know of one? Submit it for others to see."
+    />
   );
 }
 
@@ -45,7 +49,7 @@ const Agenda = memo(function Agenda({ filters }) {
   const styles = useStyles();
   const clock = useClock();
   const status = useRefresh(refreshEvents);
-  const { columns } = useTheme();
+  const { columns, cramped } = useTheme();
   const list = useRef(null);
   const heights = useRef({ list: 0, header: 0 });
   const [view, setView] = useState("list");
@@ -77,9 +81,11 @@ const Agenda = memo(function Agenda({ filters }) {
 
   const calendar = date && <EventCalendar entries={matching} today={clock.today} value={date} onChange={chooseDate} />;
   const sideBySide = Boolean(date) && columns > 1;
+  const filterBar = <FilterBar view={view} onViewChange={changeView} />;
 
   const header = (
     <View style={styles.header} onLayout={({ nativeEvent }) => (heights.current.header = nativeEvent.layout.height)}>
+      {cramped && filterBar}
       {date ? (
         !sideBySide && calendar
       ) : (
@@ -102,7 +108,7 @@ const Agenda = memo(function Agenda({ filters }) {
   );
 
   return (
-    <Screen title="Events" scroll={false} toolbar={<FilterBar view={view} onViewChange={changeView} />} footer={SUBMIT}>
+    <Screen title="Events" scroll={false} toolbar={!cramped && filterBar} footer={SUBMIT}>
       <View style={[styles.pane, sideBySide && styles.sideBySide]}>
         {sideBySide && (
           <ScrollView style={styles.pane} contentContainerStyle={styles.month}>

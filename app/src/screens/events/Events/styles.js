@@ -1,8 +1,6 @@
 import { defineStyles } from "../../../theme";
 
 export default defineStyles(({ contentWidth, gap, gutter, scale }) => ({
-  searchRow: { flexDirection: "row", gap: scale(8) },
-  search: { flex: 1 },
   pane: { flex: 1 },
   sideBySide: { flexDirection: "row", width: "100%", maxWidth: contentWidth, alignSelf: "center" },
   month: { paddingVertical: gap, paddingLeft: gutter },

@@ -8,14 +8,17 @@ import ListingCard from "./ListingCard";
 import useStyles from "./styles";
 
 const TABLET_CARD_WIDTH = 220;
+// Small enough for a whole card to fit the height of a phone on its side.
+const SIDEWAYS_CARD_WIDTH = 140;
 
 /** An endless grid for a `status` from useListings, under a `header` that scrolls with it. Other props go to the List. */
 export default function ListingGrid({ status, header, ...props }) {
   const styles = useStyles();
-  const { contentWidth, largeText } = useTheme();
+  const { contentWidth, largeText, sideways } = useTheme();
   const now = useNow();
   const timeZone = useTimeZone();
-  const columns = Math.max(2, Math.floor(contentWidth / TABLET_CARD_WIDTH)) - (largeText ? 1 : 0);
+  const cardWidth = sideways ? SIDEWAYS_CARD_WIDTH : TABLET_CARD_WIDTH;
+  const columns = Math.max(2, Math.floor(contentWidth / cardWidth)) - (largeText ? 1 : 0);
   // Offline, the bar under the screen's title says this already.
   const unconfirmed = Boolean(status.error) && status.error.code !== "offline" && status.items.length > 0;
 

@@ -1,10 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { LISTING_CATEGORY_LABELS, LISTING_SORT_LABELS } from "../../../../../domain/listings";
 import { SEARCH_MAX_LENGTH } from "../../../../../domain/search";
-import { Chip, ChipRow, Group, Icon, Row, SearchField, Sheet } from "../../../components";
+import { Chip, Group, Icon, ListFilters, Row, SearchField, Sheet } from "../../../components";
 import { setFilters, useMarket } from "../store";
-import useStyles from "./styles";
 
 const SORT_ICONS = { newest: "swap-vertical", price_asc: "arrow-up", price_desc: "arrow-down" };
 
@@ -45,35 +43,30 @@ function SortPicker({ sort }) {
 }
 
 export default function Filters() {
-  const styles = useStyles();
   const { q, categories, free, sort } = useMarket((state) => state.filters);
   const toggled = (category) =>
     categories.includes(category) ? categories.filter((other) => other !== category) : [...categories, category];
+  const search = (
+    <SearchField
+      label="Search listings"
+      placeholder="Title, course, ISBN"
+      maxLength={SEARCH_MAX_LENGTH}
+      value={q}
+      onChangeText={(text) => setFilters({ q: text })}
+    />
+  );
 
   return (
-    <>
-      <View style={styles.searchRow}>
-        <SearchField
-          label="Search listings"
-          placeholder="Title, course, ISBN"
-          maxLength={SEARCH_MAX_LENGTH}
-          value={q}
-          onChangeText={(text) => setFilters({ q: text })}
-          style={styles.search}
+    <ListFilters label="Filters" search={search} control={<SortPicker sort={sort} />}>
+      <Chip label="Free" selected={free} onPress={() => setFilters({ free: !free })} />
+      {Object.entries(LISTING_CATEGORY_LABELS).map(([category, label]) => (
+        <Chip
+          key={category}
+          label={label}
+          selected={categories.includes(category)}
+          onPress={() => setFilters({ categories: toggled(category) })}
         />
-        <SortPicker sort={sort} />
-      </View>
-      <ChipRow label="Filters">
-        <Chip label="Free" selected={free} onPress={() => setFilters({ free: !free })} />
-        {Object.entries(LISTING_CATEGORY_LABELS).map(([category, label]) => (
-          <Chip
-            key={category}
-            label={label}
-            selected={categories.includes(category)}
-            onPress={() => setFilters({ categories: toggled(category) })}
-          />
-        ))}
-      </ChipRow>
-    </>
+      ))}
+    </ListFilters>
   );
 }

@@ -3,11 +3,14 @@ import { memo, useDeferredValue, useEffect, useRef } from "react";
 import { narrowsListings } from "../../../../../domain/listings";
 import { Button, EmptyState, Screen } from "../../../components";
 import { requireAccount } from "../../../session";
+import { useTheme } from "../../../theme";
 import ListingGrid from "../ListingGrid";
 import { clearFilters, useMarket } from "../store";
 import { useListings } from "../useListings";
 import Filters from "./Filters";
 import Shortcuts from "./Shortcuts";
+
+const FILTERS = <Filters />;
 
 const NO_MATCH = (
   <EmptyState
@@ -28,6 +31,7 @@ const NOTHING_LISTED = (
 
 const Grid = memo(function Grid({ filters }) {
   const listings = useListings(filters);
+  const { cramped } = useTheme();
   const grid = useRef(null);
 
   useScrollToTop(grid);
@@ -39,7 +43,12 @@ const Grid = memo(function Grid({ filters }) {
     <ListingGrid
       ref={grid}
       status={listings}
-      header={<Shortcuts filters={filters} />}
+      header={
+        <>
+          {cramped && FILTERS}
+          <Shortcuts filters={filters} />
+        </>
+      }
       empty={narrowsListings(filters) ? NO_MATCH : NOTHING_LISTED}
     />
   );
@@ -51,12 +60,13 @@ function Results() {
 }
 
 export default function Marketplace({ navigation }) {
+  const { cramped } = useTheme();
   const sell = () => requireAccount(() => navigation.navigate("ListingForm"), "Sign in to sell something.");
   return (
     <Screen
       title="Marketplace"
       scroll={false}
-      toolbar={<Filters />}
+      toolbar={!cramped && FILTERS}
       footer={<Button label="Sell" icon="camera-outline" onPress={sell} />}
     >
       <Results />
