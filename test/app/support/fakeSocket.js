@@ -1,5 +1,6 @@
 /** Stands in for the platform's WebSocket. It stays connecting until a test plays the server's part. */
 export class FakeSocket {
+  static OPEN = 1;
   static opened = [];
   sent = [];
   closed = false;
@@ -18,6 +19,7 @@ export class FakeSocket {
   }
 
   deliver(frame) {
+    this.readyState = FakeSocket.OPEN;
     this.onmessage?.({ data: JSON.stringify(frame) });
   }
 }

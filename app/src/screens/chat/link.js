@@ -60,7 +60,7 @@ export function createLink(token, { onFrame, onSignedOut }) {
     if (!ready) return;
     // The server answers every frame, so silence means a dead link.
     schedule(retry, ANSWER_MS);
-    socket.send(JSON.stringify(frame));
+    if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(frame));
   }
 
   /** Connects now, or makes sure that the open socket still works. */
