@@ -62,6 +62,26 @@ test.each([
   expect((await launch()).getState()).toMatchObject({ items: [], query: "pizza" });
 });
 
+test("a field takes each migration that it has missed, once, and its neighbors stay as they are", async () => {
+  const named = (items) => items.map((name) => ({ name }));
+  const listed = (items) => items.map(({ name }) => ({ names: [name] }));
+  await change(await launch(), { items: ["peanuts"], query: "pizza" });
+  const latest = { migrations: { items: [named, listed] } };
+  expect((await launch(latest)).getState()).toMatchObject({ items: [{ names: ["peanuts"] }], query: "pizza" });
+
+  await change(await launch({ migrations: { items: [named] } }), { items: [{ name: "soy" }] });
+  expect((await launch(latest)).getState().items).toEqual([{ names: ["soy"] }]);
+});
+
+test("a release that is rolled back leaves a newer value for its return", async () => {
+  const newer = { migrations: { query: [(query) => query.trim()] } };
+  await change(await launch(newer), { query: "pizza" });
+  const older = await launch();
+  expect(older.getState().query).toBe("");
+  await change(older, { items: ["cached"] });
+  expect((await launch(newer)).getState().query).toBe("pizza");
+});
+
 test("when storage is full the data stays on screen and small fields are still saved", async () => {
   const store = await launch();
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error("database or disk is full"));

@@ -25,33 +25,42 @@ function writeSoon(key, value) {
 }
 
 const kindOf = (value) => Object.prototype.toString.call(value);
-const canReplace = (initial, saved) => initial === null || kindOf(initial) === kindOf(saved);
+const canReplace = (initial, saved) => saved !== undefined && (initial === null || kindOf(initial) === kindOf(saved));
+
+// A version is counted from the migrations, so it cannot be raised without saying what becomes of the older value.
+const versionAfter = (steps = []) => steps.length + 1;
+
+function migrated(saved, steps = []) {
+  const known = saved?.version >= 1 && saved.version <= versionAfter(steps);
+  return known ? steps.slice(saved.version - 1).reduce((value, step) => step(value), saved.value) : undefined;
+}
 
 /**
  * A zustand store with fields that outlive the app. Each field is saved apart and only when it changes, so a
- * keystroke never rewrites a big cache. A saved value of another version or type than the initial one is ignored.
+ * keystroke never rewrites a big cache. A value that is damaged, or was saved by a later release, is ignored.
  * @param {string} name
  * @param {Function} initializer - As for zustand's `create`
  * @param {string[]} options.device - Fields kept for whoever uses this device
  * @param {string[]} options.personal - Fields kept for the signed-in student, and wiped when they sign out
  * @param {object} options.checks - By field, a test that a saved value must pass to be used
- * @param {number} options.version - Raise it when a saved field changes shape
+ * @param {object} options.migrations - By field, a function for each change of its shape, oldest first. Each turns the
+ *   value before the change into the value after it; a cache's may just return the initial value
  */
-export function createPersistedStore(name, initializer, { device = [], personal = [], checks = {}, version = 1 }) {
+export function createPersistedStore(name, initializer, { device = [], personal = [], checks = {}, migrations = {} }) {
   const store = create(initializer);
   const savedFields = () => (ownerId ? [...device, ...personal] : device);
   const keyOf = (field) => `${personal.includes(field) ? `${PERSONAL}${ownerId}/` : DEVICE}${name}/${field}`;
   let restoring = false;
 
   async function restoreField(field) {
-    const saved = await readValue(keyOf(field));
+    const value = migrated(await readValue(keyOf(field)), migrations[field]);
     const initial = store.getInitialState()[field];
     const untouched = store.getState()[field] === initial;
-    if (!untouched || saved?.version !== version || !canReplace(initial, saved.value)) return;
-    if (checks[field] && !checks[field](saved.value)) return;
+    if (!untouched || !canReplace(initial, value)) return;
+    if (checks[field] && !checks[field](value)) return;
     restoring = true;
     try {
-      store.setState({ [field]: saved.value });
+      store.setState({ [field]: value });
     } finally {
       restoring = false;
     }
@@ -60,7 +69,8 @@ export function createPersistedStore(name, initializer, { device = [], personal 
   store.subscribe((state, previous) => {
     if (restoring) return;
     for (const field of savedFields()) {
-      if (state[field] !== previous[field]) writeSoon(keyOf(field), { version, value: state[field] });
+      if (state[field] === previous[field]) continue;
+      writeSoon(keyOf(field), { version: versionAfter(migrations[field]), value: state[field] });
     }
   });
 
@@ -88,7 +98,9 @@ export function setStorageOwner(userId) {
   return forget((key) => key.startsWith(PERSONAL) && !key.startsWith(`${PERSONAL}${userId}/`));
 }
 
-export function clearSavedData() {
+/** Leaves the device, and the stores, as a first launch finds them. */
+export async function clearSavedData() {
   stores.forEach(({ store, device, personal }) => resetFields(store, [...device, ...personal]));
-  return forget((key) => key.startsWith(DEVICE) || key.startsWith(PERSONAL));
+  await forget((key) => key.startsWith(DEVICE) || key.startsWith(PERSONAL));
+  stores.forEach((entry) => (entry.restored = null));
 }
