@@ -1,4 +1,3 @@
-import { readDishName } from "./dishName.js";
 import { FISHES } from "./foodWords.js";
 
 const WHEAT =
@@ -8,7 +7,7 @@ const NAMED_NUTS =
 // A short name counts only as a whole word: there is no ahi in tahini.
 const NAMED_FISH = FISHES.map((fish) => (fish.length > 5 ? fish : `\\b${fish}\\b`)).join("|");
 // A bare "nuts" or "seafood" could mean either of two allergens, so it counts as both.
-const ANY_NUT = "(?<!(tree|pine|brazil|hazel|pea|ground)\\W{0,3})\\bnuts?\\b";
+const ANY_NUT = "(?<!(tree|pine|brazil|hazel|pea|ground)\\W{0,3})\\bnut(meat)?s?\\b";
 
 /** The nine major allergens and gluten, each with the words that kitchens use for it. */
 export const ALLERGENS = [
@@ -18,7 +17,7 @@ export const ALLERGENS = [
     id: "milk",
     label: "Milk",
     words:
-      "milk|dairy|lactose|whey|casein|cheese|parmesan|mozzarella|cheddar|ricotta|\\b(feta|paneer|butter|cream|ghee|yogh?urt)\\b",
+      "milk|dairy|lactose|whey|casein|cheese|parmesan|mozzarella|cheddar|ricotta|provolone|halloumi|\\b(feta|brie|gouda|queso|paneer|butter|cream|ghee|yogh?urt)\\b",
   },
   { id: "eggs", label: "Eggs", words: "(?<![vr])egg(?! ?plant)|album[ei]n|\\bmayo" },
   { id: "wheat", label: "Wheat", words: WHEAT },
@@ -33,7 +32,7 @@ export const ALLERGENS = [
     id: "shellfish",
     label: "Shellfish",
     words:
-      "(shell?|cray|craw)[\\W_]*fish|sea ?food|crustacea|mollus[ck]|shrimp|prawn|lobster|scallop(?!ed)|mussel|oyster(?! (mushroom|cracker))|squid|calamari|\\b(crab|clam)",
+      "(shell?|cray|craw)[\\W_]*fish|sea ?food|crustacea|mollus[ck]|shrimp|prawn|lobster|scallop(?!ed)|mussel|oyster(?! (mushroom|cracker))|squid|calamari|octopus|\\b(crab|clam)",
   },
   { id: "sesame", label: "Sesame", words: "sesame|tahini|\\bbenne\\b" },
 ].map(({ id, label, words, onlyWhenDeclared }) => ({
@@ -48,10 +47,19 @@ const LOOKALIKES =
   /\b(coconut|oat|soy|rice|almond|cashew|peanut|cocoa|shea|sunflower|seed|nut|apple) ?(?:milk|butter|cream)\b|cream of tartar|buckwheat|non-?dairy|\b(?:gluten|dairy|wheat|soy|egg|peanut|(?:tree )?nut)[ -]free\b|without gluten/gi;
 const VEGAN_STAND_INS = /\b(vegan [a-z& ]{0,12}?)(?:cheese|cheddar|mozzarella|parmesan|butter|mayo|egg)/gi;
 
-// What else kitchens list as an allergen: these, and plain foods of these kinds.
-const OTHER_ALLERGENS =
-  /mustard|lupin|sul(ph|f)|msg|glutamate|alcohol|wine|caffeine|gelatin|garlic|onion|allium|poultry|meat|nightshade|citrus|legume|honey|yeast|cocoa|chocolate|cinnamon|nutmeg|spic[ey]|dye|nitr[ai]te|fructose|halal|kosher/i;
-const PLAIN_FOOD_KINDS = ["protein", "cured", "pulse", "vegetable", "garnish", "fruit"];
+// What else kitchens list as an allergen.
+const OTHER_ALLERGENS = `mustard, celery, lupine?, sul(ph|f)(ite|ate|ur dioxide), msg, monosodium glutamate, alcohol,
+  wine, caffeine, gelatine?, garlic, onion, allium, poultry, chicken, turkey, beef, pork, bacon, ham, lamb, (red )?meat,
+  nightshade, tomato(es)?, eggplant, (bell )?pepper, mushroom, corn, carrot, vegetable, veggie, legume, bean, lentil,
+  (chick)?pea, fruit, citrus, apple, banana, kiwi, mango(es)?, pineapple, (straw)?berr(y|ie), honey, yeast, cocoa,
+  chocolate, cinnamon, nutmeg, spic[ey], (food |red )?dye, nitr[ai]te, (high )?fructose( corn syrup)?, halal, kosher`;
+const ANY_ALLERGEN = ALLERGENS.map(({ inLabel }) => inLabel.source).join("|");
+const KNOWN_NAMES = new RegExp(
+  `\\b([a-z]*?(${ANY_ALLERGEN})[a-z]*|(${OTHER_ALLERGENS.replace(/,\s+/g, "|")})s?\\b)`,
+  "gi",
+);
+const FILLER =
+  /\b(may|contain(s|ing)?|and|or|of|mixed|refined|(trace|cereal|seed|oil|product|protein|derivative|lecithin)s?)\b/gi;
 
 export const MAY_CONTAIN = "May contain";
 
@@ -89,11 +97,11 @@ export function allergenWarning(dish, avoidedIds) {
   return dish.allergens.every(isUnderstood) ? null : "Allergens unclear";
 }
 
-/** A code, a typo or "Ask the chef" could stand for any allergen, so only a label that we can read rules one out. */
-const isUnderstood = (label) =>
-  ALLERGENS.some(({ inLabel }) => inLabel.test(label)) ||
-  OTHER_ALLERGENS.test(label) ||
-  PLAIN_FOOD_KINDS.includes(readDishName(label).head?.kind);
+/** A code, a typo or "Ask the chef" could stand for any allergen, so only a label read in full rules one out. */
+function isUnderstood(label) {
+  const rest = label.replace(KNOWN_NAMES, "");
+  return rest !== label && !/[\p{L}\d]/u.test(rest.replace(FILLER, ""));
+}
 
 const allergenWithId = (id) => ALLERGENS.find((allergen) => allergen.id === id);
 

@@ -56,12 +56,12 @@ test("no spelling lets an allergen through, and peanuts, tree nuts, fish and she
   const spellings = {
     peanuts: ["Peanut", "PEANUTS", "May contain peanuts", "Groundnuts", "Pea nuts"],
     tree_nuts: ["Treenuts", "Tree Nuts", "tree-nut", "tree_nuts", "Almonds", "Coconut", "Pine nuts"],
-    "peanuts,tree_nuts": ["Nuts", "Mixed nuts"],
-    milk: ["Dairy", "Milk/Lactose"],
+    "peanuts,tree_nuts": ["Nuts", "Mixed nuts", "Nutmeats"],
+    milk: ["Dairy", "Milk/Lactose", "Halloumi"],
     eggs: ["Egg", "EGGS"],
     "wheat,gluten": ["Wheat", "Cereals containing gluten"],
     gluten: ["Barley", "Oats"],
-    soy: ["Soybean", "Soya"],
+    soy: ["Soybean", "Soya", "Soy lecithin"],
     fish: ["Finfish", "Anchovies", "Haddock", "Mahi Mahi"],
     shellfish: ["Shellfish", "Shell fish", "Shelfish", "Crustaceans", "Molluscs", "Calamari"],
     "fish,shellfish": ["Seafood"],
@@ -88,7 +88,8 @@ test("a warning tells listed, possible, mentioned and unknown allergens apart", 
 });
 
 test("a code, a typo or a note in place of an allergen rules nothing out", () => {
-  for (const label of ["TN", "7", "Penuts", "Cacahuate", "Ask the chef", "Shared fryer"]) {
+  const namesAnotherFood = ["Milk Penuts", "Penuts or pork", "Ask about the spicy sauce", "Fillet", "Seeds"];
+  for (const label of ["TN", "7", "Penuts", "Cacahuate", "Ask the chef", "Shared fryer", ...namesAnotherFood]) {
     assert.equal(allergenWarning(stew({ allergens: ["Soy", label] }), ["peanuts"]), "Allergens unclear", label);
   }
 });
