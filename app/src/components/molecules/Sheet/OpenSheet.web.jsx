@@ -1,12 +1,20 @@
-import { useEffect, useState } from "react";
-import { Animated, Easing, Modal, ScrollView, View } from "react-native";
+import { useState } from "react";
+import { Animated, Easing, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReducedMotion } from "../../../utils/useReducedMotion";
 import SheetHeading from "./SheetHeading";
 import useStyles from "./styles";
 
-const RISE = 240;
 const DRAG_TO_CLOSE = 80;
+
+// The browser runs this off the main thread. It is declared at load, since new keyframes restyle the whole page.
+const motion = StyleSheet.create({
+  rise: {
+    animationKeyframes: [{ from: { transform: "translateY(240px)" } }],
+    animationDuration: "200ms",
+    animationTimingFunction: "cubic-bezier(0.33, 1, 0.68, 1)",
+  },
+});
 
 const settle = (offset) =>
   Animated.timing(offset, {
@@ -24,19 +32,20 @@ export default function OpenSheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(reducedMotion ? 0 : RISE));
+  const [offset] = useState(() => new Animated.Value(0));
   const [grabbedAt, setGrabbedAt] = useState(0);
   const dragged = ({ changedTouches }) => Math.max(0, changedTouches[0].clientY - grabbedAt);
-
-  useEffect(() => {
-    settle(offset);
-  }, [offset]);
 
   return (
     <Modal transparent aria-label={title} onRequestClose={() => onClose()}>
       <View style={styles.backdrop} onClick={() => onClose()} />
       <Animated.View
-        style={[styles.surface, styles.panel, { paddingBottom: bottom, transform: [{ translateY: offset }] }]}
+        style={[
+          styles.surface,
+          styles.panel,
+          !reducedMotion && motion.rise,
+          { paddingBottom: bottom, transform: [{ translateY: offset }] },
+        ]}
       >
         <View
           style={styles.grip}
