@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { mealNameOf } from "../../../../../domain/menu";
 import { formatDay } from "../../../../../domain/time";
@@ -7,7 +8,7 @@ import { toggleFavorite, useIsFavorite } from "../store";
 import useStyles from "./styles";
 
 /** A dish with its next serving. A favorite may have none this week. */
-export default function Result({ name, servings = [], today, hallName }) {
+function Result({ name, servings = [], today, hallName }) {
   const styles = useStyles();
   const isFavorite = useIsFavorite(name);
   const [next, ...later] = servings;
@@ -31,3 +32,5 @@ export default function Result({ name, servings = [], today, hallName }) {
     </View>
   );
 }
+
+export default memo(Result);

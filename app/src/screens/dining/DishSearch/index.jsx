@@ -65,6 +65,9 @@ export default function DishSearch() {
         data={isWaiting ? [] : names}
         columns={columns}
         keyExtractor={dishKey}
+        initialNumToRender={8}
+        updateCellsBatchingPeriod={16}
+        windowSize={9}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           names.length > 0 && <SectionTitle title={typed ? "This week" : "Your favorites"} style={styles.heading} />
