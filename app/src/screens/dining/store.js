@@ -5,7 +5,7 @@ import { CALORIE_SCALE } from "../../../../domain/diets";
 import { dishKey } from "../../../../domain/dishName";
 import { currentMeal } from "../../../../domain/hallHours";
 import { MEAL_IDS, MENU_DAYS } from "../../../../domain/meals";
-import { mealNameOf, servingsByDish } from "../../../../domain/menu";
+import { arrangeMeal, mealNameOf, servingsByDish } from "../../../../domain/menu";
 import { PLATE_GOALS } from "../../../../domain/plateGoals";
 import { campusDate, datesFrom } from "../../../../domain/time";
 import { createPersistedStore } from "../../utils/storage";
@@ -45,6 +45,12 @@ export const toggleFavorite = (name) => toggle("favorites", name, dishKey);
 
 /** Allergens stay: one stray tap must not bring peanuts back. */
 export const clearFilters = () => choose({ diets: [], calories: ANY_CALORIES });
+
+/** One meal's `dishes` as `arrangeMeal` gives them under the student's filters. */
+export function useArrangedMeal(dishes) {
+  const filters = useDiningChoices(useShallow(({ diets, calories, avoid }) => ({ diets, calories, avoid })));
+  return useMemo(() => arrangeMeal(dishes, filters), [dishes, filters]);
+}
 
 export const useIsFavorite = (name) =>
   useDiningChoices(({ favorites }) => favorites.some((favorite) => dishKey(favorite) === dishKey(name)));

@@ -1,23 +1,35 @@
+import { memo, useState } from "react";
 import { DIETS, limitsCalories } from "../../../../../domain/diets";
 import { Chip, ChipRow } from "../../../components";
+import FiltersSheet from "../FiltersSheet";
 import { toggleDiet, useDiningChoices } from "../store";
 import useStyles from "./styles";
 
-export default function FilterChips({ onOpenFilters }) {
+const DietChip = memo(function DietChip({ id, label }) {
+  const selected = useDiningChoices(({ diets }) => diets.includes(id));
+  return <Chip label={label} selected={selected} onPress={() => toggleDiet(id)} />;
+});
+
+function FilterChips({ dishes }) {
   const styles = useStyles();
-  const { diets, calories, avoid } = useDiningChoices();
-  const setInSheet = avoid.length + Number(limitsCalories(calories));
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const setInSheet = useDiningChoices(({ avoid, calories }) => avoid.length + Number(limitsCalories(calories)));
   return (
-    <ChipRow label="Menu filters" style={styles.chips}>
-      <Chip
-        icon="options-outline"
-        label={setInSheet > 0 ? `Filters · ${setInSheet}` : "Filters"}
-        selected={setInSheet > 0 || undefined}
-        onPress={onOpenFilters}
-      />
-      {DIETS.map(({ id, label }) => (
-        <Chip key={id} label={label} selected={diets.includes(id)} onPress={() => toggleDiet(id)} />
-      ))}
-    </ChipRow>
+    <>
+      <ChipRow label="Menu filters" style={styles.chips}>
+        <Chip
+          icon="options-outline"
+          label={setInSheet > 0 ? `Filters · ${setInSheet}` : "Filters"}
+          selected={setInSheet > 0 || undefined}
+          onPress={() => setSheetOpen(true)}
+        />
+        {DIETS.map(({ id, label }) => (
+          <DietChip key={id} id={id} label={label} />
+        ))}
+      </ChipRow>
+      <FiltersSheet visible={sheetOpen} dishes={dishes} onClose={() => setSheetOpen(false)} />
+    </>
   );
 }
+
+export default memo(FilterChips);

@@ -4,7 +4,8 @@ import { listAllergens } from "../../../../../domain/allergens";
 import { EmptyState, Group, Row } from "../../../components";
 import { useTheme } from "../../../theme";
 import DishRow from "../DishRow";
-import { clearFilters, useDiningChoices } from "../store";
+import { clearFilters, useArrangedMeal, useDiningChoices } from "../store";
+import { useRowLimit } from "./rowLimit";
 import useStyles from "./styles";
 
 /** Deals stations to whichever column is shortest, up to `rowLimit` dishes in each. */
@@ -38,9 +39,12 @@ function FoldedDishes({ dishes }) {
 }
 
 // Keys go by position, so that another meal or filter refills the rows on screen instead of building new ones.
-function Stations({ arranged: { stations, folded }, rowLimit, sittingKey }) {
+function Stations({ dishes, depth, sittingKey }) {
   const styles = useStyles();
   const { columns } = useTheme();
+  const arranged = useArrangedMeal(dishes);
+  const rowLimit = useRowLimit(arranged, depth);
+  const { stations, folded } = arranged;
 
   if (stations.length === 0 && folded.length === 0) {
     return (

@@ -34,5 +34,6 @@ export function useSitting() {
   const allDay = useMemo(() => menu?.items.filter((dish) => dish.hallId === hallId) ?? [], [menu, hallId]);
   const dishes = useMemo(() => allDay.filter((dish) => dish.meal === meal), [allDay, meal]);
 
-  return { now, timeZone, today, date, meal, pick, loaded: Boolean(menu), halls, hall, allDay, dishes };
+  const key = [hallId, date, meal].join();
+  return { key, now, timeZone, today, date, meal, pick, loaded: Boolean(menu), halls, hall, allDay, dishes };
 }

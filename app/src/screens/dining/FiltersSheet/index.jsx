@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { ALLERGENS } from "../../../../../domain/allergens";
 import { CALORIE_SCALE } from "../../../../../domain/diets";
 import { Button, Chip, ChipRow, IconText, SectionTitle, Sheet, Slider, Text } from "../../../components";
-import { choose, toggleAllergen, useDiningChoices } from "../store";
+import { choose, toggleAllergen, useArrangedMeal, useDiningChoices } from "../store";
 import useStyles from "./styles";
 
 function CalorieRange() {
@@ -30,13 +30,23 @@ function CalorieRange() {
   );
 }
 
-export default function FiltersSheet({ visible, shownCount, onClose }) {
+function DoneButton({ dishes, onPress }) {
+  const { shownCount } = useArrangedMeal(dishes);
+  const label = shownCount === 0 ? "Done" : `Show ${shownCount} ${shownCount === 1 ? "dish" : "dishes"}`;
+  return <Button label={label} onPress={onPress} />;
+}
+
+export default function FiltersSheet({ visible, dishes, onClose }) {
   const styles = useStyles();
   const avoid = useDiningChoices((choices) => choices.avoid);
-  const done = shownCount === 0 ? "Done" : `Show ${shownCount} ${shownCount === 1 ? "dish" : "dishes"}`;
 
   return (
-    <Sheet visible={visible} title="Filters" onClose={onClose} footer={<Button label={done} onPress={onClose} />}>
+    <Sheet
+      visible={visible}
+      title="Filters"
+      onClose={onClose}
+      footer={<DoneButton dishes={dishes} onPress={onClose} />}
+    >
       <View style={styles.section}>
         <SectionTitle title="Allergens to avoid" />
         <Text variant="caption">
