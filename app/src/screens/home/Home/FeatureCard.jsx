@@ -8,13 +8,13 @@ import useStyles from "./styles";
 /** @param {boolean} inStrip - Narrower, so that the next card shows, and as tall as its neighbors */
 export default function FeatureCard({ event, when, live, inStrip }) {
   const styles = useStyles();
-  const { wide, largeText } = useTheme();
+  const { wide } = useTheme();
   return (
     <View style={[styles.feature, inStrip && styles.peeking]}>
       <Touchable onPress={() => openEvent(event)} style={styles.featureBody}>
         <Picture path={event.imageUrl} style={styles.featurePicture} />
         <View style={styles.featureWords}>
-          <Text variant={inStrip ? "heading" : "title"} numberOfLines={inStrip && !wide && !largeText ? 1 : 3}>
+          <Text variant={inStrip ? "heading" : "title"} numberOfLines={inStrip && !wide ? 2 : 3}>
             {event.title}
           </Text>
           <View style={styles.featureFacts}>

@@ -26,6 +26,10 @@ export default function Home() {
 
   // Home always opens on a large picture: of what is live, or else of what comes next.
   const featured = day?.live.length === 0 ? (day.restOfToday[0] ?? day.comingUp[0]) : null;
+  const comingUp = day?.restOfToday.length < FULL_DAY && (
+    <ComingUp events={day.comingUp} featured={featured} clock={clock} />
+  );
+  const opensOnLaterDay = day?.comingUp.includes(featured);
 
   return (
     <Screen title="Belltower" status={status} scrollerRef={scrollerRef}>
@@ -39,9 +43,10 @@ export default function Home() {
       ) : (
         <LoadState status={status} />
       )}
-      {day?.restOfToday.length < FULL_DAY && <ComingUp events={day.comingUp} featured={featured} clock={clock} />}
+      {opensOnLaterDay && comingUp}
       <FavoriteDishes today={clock.today} />
       <Announcements clock={clock} />
+      {!opensOnLaterDay && comingUp}
     </Screen>
   );
 }
