@@ -40,7 +40,7 @@ test("Acceptance check 4: Submission review", async (t) => {
   await tap(student, "Submit an event");
   await signInThroughScreen(student, server, { email: "newcomer@example.edu" });
   await type(student, "Title", "Rooftop stargazing");
-  await type(student, "Location", "Physics roof");
+  await type(student, "Location (optional)", "Physics roof");
   await tap(student, "Academic");
   await tap(student, "Submit for review");
   await student

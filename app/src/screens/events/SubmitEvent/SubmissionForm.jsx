@@ -87,7 +87,7 @@ export default function SubmissionForm({ earlier }) {
         <FormField
           form={form}
           name="location"
-          label="Location"
+          label="Location (optional)"
           placeholder="Building and room"
           limit={EVENT_LIMITS.location.max}
         />
@@ -108,7 +108,7 @@ export default function SubmissionForm({ earlier }) {
         <FormField
           form={form}
           name="description"
-          label="Description"
+          label="Description (optional)"
           placeholder="What happens, who it’s for, and what to bring"
           multiline
           limit={EVENT_LIMITS.description.max}
