@@ -42,7 +42,8 @@ function SaveToggle({ event }) {
 export default function EventDetail({ route }) {
   const { id } = route.params;
   const styles = useStyles();
-  const sideBySide = useTheme().columns > 1;
+  const { columns, sideways } = useTheme();
+  const sideBySide = columns > 1 || sideways;
   const clock = useClock();
   const held = useHeldEvent(id);
   const status = useRefresh(() => loadEvent(id), { key: id });

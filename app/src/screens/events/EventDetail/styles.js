@@ -1,7 +1,7 @@
 import { defineStyles } from "../../../theme";
 
-export default defineStyles(({ gap, radius, scale, sideways }) => ({
-  picture: { aspectRatio: sideways ? 5 : 16 / 9 },
+export default defineStyles(({ gap, radius, scale }) => ({
+  picture: { aspectRatio: 16 / 9 },
   opening: { flexDirection: "row", gap },
   sidePicture: { width: "48%", borderRadius: radius },
   summary: { flex: 1 },
