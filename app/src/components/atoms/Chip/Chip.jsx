@@ -11,7 +11,9 @@ const SELECTED_STATE = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
 const Drawing = memo(function Drawing({ label, selected, icon }) {
   const styles = useStyles();
   const iconName = icon ?? (selected ? "checkmark" : undefined);
-  const drawIcon = () => <Icon grows name={iconName} size={16} color={selected ? "action" : "title"} />;
+  const drawIcon = () => (
+    <Icon grows name={iconName} size={16} color={selected ? "action" : "title"} style={styles.icon} />
+  );
 
   return (
     <View aria-hidden style={styles.drawing}>

@@ -5,6 +5,7 @@ export default defineStyles(({ colors, scale, target }) => ({
   drawing: { pointerEvents: "box-only" },
   chip: { borderRadius: 999, borderColor: colors.outline, backgroundColor: colors.card },
   selectedChip: { borderColor: colors.action, backgroundColor: colors.tint },
+  icon: { marginLeft: scale(3), marginRight: -scale(3) },
   label: {
     marginVertical: scale(7),
     fontSize: scale(14),
