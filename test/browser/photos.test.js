@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import { assertAccessible, launchBrowser, openPhone } from "../support/browser.js";
 import { eventually } from "../support/eventually.js";
 import { plainPhoto, sell } from "../support/market.js";
+import { reportAndDecide } from "../support/moderation.js";
 import { cameraPhoto, cutOffPhoto, flatImage, lookAt } from "../support/photos.js";
 import { startTestServer } from "../support/server.js";
 import { signInAs } from "../support/signIn.js";
@@ -76,4 +77,14 @@ test("photos are fitted on the device, retried after a failure and saved in the 
     { size: "80x60", corner: "rgb" },
     { size: "1200x1600", corner: "r" },
   ]);
+});
+
+test("a seller still sees the photo of their hidden listing, which a guest is refused", async (t) => {
+  const [seller, moderator] = [await server.signUp(), await server.signUp("Morgan", { role: "moderator" })];
+  const listing = await sell(seller);
+  await reportAndDecide(moderator, "hide", "listing", listing);
+  assert.equal((await server.guest.get(`/media/${listing.photoKeys[0]}`)).status, 404);
+
+  const { page } = await openForm(t, `/app/marketplace/${listing.id}`, seller);
+  await page.waitForFunction(() => document.querySelector('img[src^="blob:"]')?.naturalWidth === 64);
 });

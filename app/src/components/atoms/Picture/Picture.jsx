@@ -1,19 +1,26 @@
 import { Image } from "expo-image";
 import { memo, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useOnline } from "../../../utils/connectivity";
 import { usePictureSource } from "../../../utils/pictures/usePictureSource";
 import Icon from "../Icon/Icon";
 import useStyles from "./styles";
 
+// A browser can send the token only by fetching the photo in JavaScript, which leaves a scrolling grid gray.
+// Nearly every photo is public, so there it is first asked for without.
+const GUEST_FIRST = Platform.OS === "web";
+
 // On the web expo-image downloads a source with headers again at each render, so it is kept from needless ones.
-const Content = memo(function Content({ path, fallbackPath, label, ...props }) {
+const Content = memo(function Content({ path, fallbackPath, label, guestFirst = GUEST_FIRST, ...props }) {
   const styles = useStyles();
-  const source = usePictureSource(path);
+  const ownSource = usePictureSource(path);
+  const asGuest = guestFirst && Boolean(ownSource?.headers);
+  const source = asGuest ? ownSource.uri : ownSource;
   const [failure, setFailure] = useState(null);
   // A picture that failed is tried again when the connection changes.
   const failed = useOnline((online) => failure?.source === source && failure.online === online);
 
+  if (failed && asGuest) return <Content {...{ path, fallbackPath, label }} guestFirst={false} {...props} />;
   if (failed && fallbackPath) return <Content path={fallbackPath} label={label} {...props} />;
   if (!source || failed) return <Icon name="image-outline" size={26} color="secondary" />;
   return (
