@@ -1,6 +1,7 @@
 import { memo, useState } from "react";
 import { DIETS, limitsCalories } from "../../../../../domain/diets";
 import { Chip, ChipRow } from "../../../components";
+import { useTheme } from "../../../theme";
 import FiltersSheet from "../FiltersSheet";
 import { toggleDiet, useDiningChoices } from "../store";
 import useStyles from "./styles";
@@ -12,11 +13,12 @@ const DietChip = memo(function DietChip({ id, label }) {
 
 function FilterChips({ dishes }) {
   const styles = useStyles();
+  const { sideways } = useTheme();
   const [sheetOpen, setSheetOpen] = useState(false);
   const setInSheet = useDiningChoices(({ avoid, calories }) => avoid.length + Number(limitsCalories(calories)));
   return (
     <>
-      <ChipRow label="Menu filters" style={styles.chips}>
+      <ChipRow label="Menu filters" inset={sideways} style={styles.chips}>
         <Chip
           icon="options-outline"
           label={setInSheet > 0 ? `Filters · ${setInSheet}` : "Filters"}

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { MEALS } from "../../../../../domain/meals";
 import { MENU_DISCLAIMER, staleAge } from "../../../../../domain/menu";
 import { Banner, LoadState, Screen, SegmentedTabs } from "../../../components";
@@ -33,10 +34,16 @@ export default function Dining() {
       contentStyle={styles.content}
       footer={isServed && <PlateButton sitting={sitting} />}
     >
-      <HallBar sitting={sitting} />
-      <DateStrip date={date} today={today} pick={pick} />
-      <SegmentedTabs label="Meal" options={MEAL_TABS} value={meal} onChange={(choice) => pick({ meal: choice })} />
-      <FilterChips dishes={dishes} />
+      <View style={styles.pair}>
+        <HallBar sitting={sitting} />
+        <DateStrip date={date} today={today} pick={pick} />
+      </View>
+      <View style={styles.pair}>
+        <View style={styles.meals}>
+          <SegmentedTabs label="Meal" options={MEAL_TABS} value={meal} onChange={(choice) => pick({ meal: choice })} />
+        </View>
+        <FilterChips dishes={dishes} />
+      </View>
       {isServed ? (
         <>
           <Banner tone="warning" message={MENU_DISCLAIMER} />
