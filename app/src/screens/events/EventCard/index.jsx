@@ -10,6 +10,8 @@ export const openEvent = ({ id }) => navigate("EventDetail", { id });
 
 export const thumbnailOf = ({ imageUrl }) => imageUrl.replace(/^\/media\/(.+)/, (_, key) => thumbnailPath(key));
 
+const withUnbrokenTimes = (text) => text.replace(/ (?=[AP]M\b)/g, "\u00a0");
+
 export function EventThumbnail({ event, style }) {
   const styles = useStyles();
   return <Picture path={thumbnailOf(event)} style={[styles.thumbnail, style]} />;
@@ -33,7 +35,7 @@ function EventCard({ event, when, live, laterDates }) {
       <Text variant="heading" numberOfLines={3} style={[styles.title, event.cancelled && styles.canceled]}>
         {event.title}
       </Text>
-      <IconText icon="time-outline">{when}</IconText>
+      <IconText icon="time-outline">{withUnbrokenTimes(when)}</IconText>
       {event.location ? (
         <IconText icon="location-outline" numberOfLines={1}>
           {event.location}
