@@ -100,6 +100,22 @@ test("a sheet does not stay over another screen after the browser's Back", async
   assert.equal(await page.getByRole("dialog").count(), 0);
 });
 
+test("a flick closes a sheet, and the tap that follows is not lost", async (t) => {
+  const page = await openCampus(t);
+  await button(page, "Call 911").click();
+  const { x, y } = await page.getByRole("dialog").getByRole("heading", { name: "Call 911?" }).boundingBox();
+
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await touch("touchStart", { x: x + 5, y });
+  for (const down of [30, 60, 90, 120, 150]) await touch("touchMove", { x: x + 5, y: y + down });
+  await touch("touchEnd");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+
+  await page.getByRole("tab", { name: "Dining" }).tap();
+  await page.waitForURL("/app/dining");
+});
+
 test("an unknown address says so, and Back from a link stays in the app", async (t) => {
   const page = await openPhone(t, browser, server);
   await page.goto("/app/no/such/page");

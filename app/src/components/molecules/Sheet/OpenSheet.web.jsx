@@ -24,6 +24,11 @@ const settle = (offset) =>
     useNativeDriver: false,
   }).start();
 
+// Or Chromium takes a flick for a fling and spends the next tap on stopping it. React's own listener is passive.
+function claimDrags(grip) {
+  grip?.addEventListener("touchmove", (event) => event.cancelable && event.preventDefault(), { passive: false });
+}
+
 /**
  * The web's sheet is a modal dialog, which keeps focus inside it and closes on Escape. It also spares the page
  * the animation and gesture libraries that the phone's sheet needs.
@@ -48,6 +53,7 @@ export default function OpenSheet({ title, onClose, footer, children }) {
         ]}
       >
         <View
+          ref={claimDrags}
           style={styles.grip}
           onTouchStart={({ touches }) => setGrabbedAt(touches[0].clientY)}
           onTouchMove={(event) => offset.setValue(dragged(event))}
