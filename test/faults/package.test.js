@@ -78,7 +78,7 @@ async function assertWholeProduct(t, server) {
   t.after(() => browser.close());
   const picture = page.waitForResponse(/\/pictures\//);
   await page.goto(`/app/events/${eventId}`);
-  await page.getByText("Spring Concert").first().waitFor();
+  await page.getByRole("heading", { name: "Spring Concert" }).waitFor();
   assert.equal((await picture).status(), 200);
   // The service worker takes over only once it has fetched every file of the build.
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
