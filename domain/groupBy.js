@@ -8,3 +8,5 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];

@@ -1,4 +1,4 @@
-import { groupBy } from "../../../domain/groupBy.js";
+import { groupsOf } from "../../../domain/groupBy.js";
 import { campusDate } from "../../../domain/time.js";
 import { fixtureOf, isGameAtAnyHour, isGameAtItsHour } from "./meaning/fixtures.js";
 import { comparePlaces, distinctive, oneHoldsTheOther, shorterFirst, wordsOf } from "./meaning/likeness.js";
@@ -108,7 +108,7 @@ function joinGames(games) {
 export function findDuplicates(events, timeZone) {
   // A club may cancel its own listing of an event that goes ahead, so only a team's cancellation speaks for both.
   const standing = events.filter((event) => !event.cancelled || isGame(event)).map((event) => new Candidate(event));
-  const mixedGroups = (items, keyOf) => [...groupBy(items, keyOf).values()].filter(fromSeveralSources);
+  const mixedGroups = (items, keyOf) => groupsOf(items, keyOf).filter(fromSeveralSources);
 
   mixedGroups(standing, (event) => event.start).forEach(joinSimultaneous);
   // One source may know a game's new time while the other still has the old one, or only its day.

@@ -1,4 +1,4 @@
-import { groupBy } from "../../../domain/groupBy.js";
+import { groupBy, groupsOf } from "../../../domain/groupBy.js";
 import { campusDate } from "../../../domain/time.js";
 import { isReworded } from "./meaning/rewording.js";
 
@@ -9,7 +9,6 @@ const MOST_COMPARISONS_A_START = 400;
 
 const lastingId = ({ externalId }) => externalId.replace(TIMES_IN_UID, "");
 const linkOf = ({ sourceUrl }) => sourceUrl;
-const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
 const alone = (items, keyOf) => groupsOf(items, keyOf).flatMap((group) => (group.length === 1 ? group : []));
 
 /**

@@ -1,4 +1,4 @@
-import { groupBy } from "../../../domain/groupBy.js";
+import { groupBy, groupsOf } from "../../../domain/groupBy.js";
 import { MINUTE } from "./units.js";
 
 // A game with no time counts as nearer than a doubleheader's other game, and farther than a start that slipped.
@@ -12,7 +12,7 @@ const gap = (a, b) => (a.allDay || b.allDay ? GAP_TO_UNKNOWN_TIME : Math.abs(a.s
  * A doubleheader that both sources list whole pairs in order of play, and any other game with the nearest.
  */
 export function pairSameDayGames(games, mayBeOne) {
-  const schedules = [...groupBy(games.toSorted(inOrderOfPlay), (game) => game.sourceId).values()];
+  const schedules = groupsOf(games.toSorted(inOrderOfPlay), (game) => game.sourceId);
   return schedules
     .flatMap((ours, index) => schedules.slice(index + 1).flatMap((theirs) => rankPairs(ours, theirs, mayBeOne)))
     .sort((a, b) => a.rank - b.rank)

@@ -1,4 +1,4 @@
-import { groupBy } from "../../../../domain/groupBy.js";
+import { groupsOf } from "../../../../domain/groupBy.js";
 import { splitSides } from "./fixtures.js";
 
 // "Springfield, IL", "Springfield, Ill., Memorial Field" or "Dublin, Ireland, Croke Park", but not "Field House, Court 2".
@@ -15,7 +15,7 @@ const townOf = ({ location }) => TOWN.exec(location)?.[1].toLowerCase();
  */
 export function awayTest(games) {
   const hosted = games.filter((game) => game.location && !visiting(game));
-  const [commonest = []] = [...groupBy(hosted, townOf).values()].sort((a, b) => b.length - a.length);
+  const [commonest = []] = groupsOf(hosted, townOf).sort((a, b) => b.length - a.length);
   const elsewhere = (town) =>
     commonest.length >= FEWEST_HOME_GAMES && town !== undefined && town !== townOf(commonest[0]);
   return (game) => visiting(game) || elsewhere(townOf(game));
