@@ -30,7 +30,8 @@ const isHearty = ({ kcal, proteinG }, grams) => proteinG >= grams && kcal >= 90;
 const isUnder = ({ kcal }, limit) => Number.isFinite(kcal) && kcal < limit;
 const energyFrom = (dish, key) => (dish[key] * KCAL_PER_GRAM[key]) / dish.kcal;
 const isSugary = ({ kcal, nutrition }) => nutrition?.sugarG * KCAL_PER_GRAM.carbsG > kcal * 0.3;
-const hasNumbersOfAMain = (dish) => isHearty(dish, 10) && energyFrom(dish, "proteinG") >= PROTEIN_SHARE_OF_A_MAIN;
+const hasProteinOfAMain = (dish) => energyFrom(dish, "proteinG") >= PROTEIN_SHARE_OF_A_MAIN;
+const hasNumbersOfAMain = (dish) => isHearty(dish, 10) && hasProteinOfAMain(dish);
 
 /**
  * A dish's part in a meal, from its name, portion and numbers.
@@ -79,8 +80,7 @@ function partByName(dish, { foods, head }) {
       return "drink";
     case "dessert": {
       if (!SWEET_OR_SAVORY.includes(head.word)) return "dessert";
-      if (names("protein", "meatless", "pulse") && energyFrom(dish, "proteinG") >= PROTEIN_SHARE_OF_A_MAIN)
-        return "main";
+      if (names("protein", "meatless", "pulse") && hasProteinOfAMain(dish)) return "main";
       const maybeSavory =
         (head.word === "pie" && energyFrom(dish, "proteinG") > 0.14) ||
         names("cured", "meal", "entree", "starch", "vegetable");
