@@ -1,16 +1,11 @@
 import assert from "node:assert/strict";
-import { after, before, test } from "node:test";
+import { after, test } from "node:test";
 import { launchBrowser } from "../support/browser.js";
 import { startTestServer } from "../support/server.js";
 import { finishTakeover, installWebApp } from "../support/serviceWorker.js";
 
-let server;
-let browser;
-before(async () => ([server, browser] = await Promise.all([startTestServer(), launchBrowser()])));
-after(async () => {
-  await browser.close();
-  await server.close();
-});
+const [server, browser] = await Promise.all([startTestServer(), launchBrowser()]);
+after(() => browser.close().then(server.close));
 
 const path = "/app/events";
 const offerOn = (page) => page.getByRole("button", { name: "Update" });
